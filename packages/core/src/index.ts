@@ -1,0 +1,14 @@
+export * from './availability.ts';
+export * from './confirming.ts';
+export * from './days.ts';
+export * from './errors.ts';
+export * from './invites.ts';
+export * from './limits.ts';
+export * from './locales.ts';
+export type * from './model.ts';
+export * from './names.ts';
+export * from './near-misses.ts';
+export * from './ranking.ts';
+export * from './routes.ts';
+export * from './settings.ts';
+export * from './standing.ts';
