@@ -1,0 +1,3 @@
+export * from './failures.ts';
+export type * from './ports.ts';
+export type * from './types.ts';
