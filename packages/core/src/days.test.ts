@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { dayAt, earliestToday, isDay, toDay, toDayNumber, weekdayOf } from './index.ts';
 

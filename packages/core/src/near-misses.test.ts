@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { dayInTheWay, oneDayMisses, rankCandidates, shorterTrip } from './index.ts';
 import { arbitraryTrip } from './testing/arbitrary-trips.ts';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays, type Weekday } from '../days.ts';
 
 const member = (days: number, withOptions: boolean) =>
