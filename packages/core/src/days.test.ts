@@ -15,8 +15,8 @@ test.each([
   null,
 ])('%j is no day', (value) => expect(isDay(value)).toBe(false));
 
-test('days and their numbers convert both ways, in the same order, with the right weekday', () => {
-  fc.assert(
+test('days and their numbers convert both ways, in the same order, with the right weekday', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: -30_000, max: 60_000 }), (number) => {
       const day = toDay(number);
       expect(isDay(day)).toBe(true);

@@ -10,8 +10,8 @@ test.each([
   ['👩‍👩‍👧', '👩‍👩‍👧'],
 ])('%j is stored as %j', (typed, stored) => expect(cleanLine(typed)).toBe(stored));
 
-test('cleaning twice changes nothing, and any cleaned text can be measured', () => {
-  fc.assert(
+test('cleaning twice changes nothing, and any cleaned text can be measured', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (typed) => {
       const clean = cleanLine(typed);
       expect(cleanLine(clean)).toBe(clean);

@@ -5,9 +5,9 @@ import { arbitraryTrip } from './testing/arbitrary-trips.ts';
 import { plainDates, plainRanking } from './testing/plain-ranking.ts';
 
 /** The check returns whether the trip had a near miss, so that the property cannot pass by never meeting one. */
-function forTrips(check) {
+async function forTrips(check) {
   let found = 0;
-  fc.assert(
+  await fc.assert(
     fc.property(arbitraryTrip(true), ({ snapshot, today }) => {
       if (check(snapshot, today)) found++;
     }),
@@ -28,8 +28,8 @@ const freeing = (snapshot, userId, offset) => ({
 const hasEveryone = ({ unavailableUserIds, qualifies }) =>
   qualifies && unavailableUserIds.length === 0;
 
-test('"miss only Friday" names exactly those whom freeing that day brings in', () => {
-  forTrips((snapshot, today) => {
+test('"miss only Friday" names exactly those whom freeing that day brings in', async () => {
+  await forTrips((snapshot, today) => {
     const span = plainRanking(snapshot, today).at(-1);
     if (!span) return false;
     const expected = plainDates(snapshot.group)
@@ -48,8 +48,8 @@ test('"miss only Friday" names exactly those whom freeing that day brings in', (
   });
 });
 
-test('"one day shorter" is offered exactly when it lets more people go on a span that qualifies', () => {
-  forTrips((snapshot, today) => {
+test('"one day shorter" is offered exactly when it lets more people go on a span that qualifies', async () => {
+  await forTrips((snapshot, today) => {
     const { tripLength } = snapshot.group;
     const qualifying = (length) =>
       plainRanking({ ...snapshot, group: { ...snapshot.group, tripLength: length } }, today).filter(
@@ -67,8 +67,8 @@ test('"one day shorter" is offered exactly when it lets more people go on a span
   });
 });
 
-test('"free this day and everyone can go" is offered exactly when some day would do it', () => {
-  forTrips((snapshot, today) => {
+test('"free this day and everyone can go" is offered exactly when some day would do it', async () => {
+  await forTrips((snapshot, today) => {
     const spansWithEveryone = (trip) =>
       plainRanking(trip, today)
         .filter(hasEveryone)

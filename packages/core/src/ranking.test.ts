@@ -25,19 +25,23 @@ describe('rankCandidates', () => {
   test.each([
     ['no options', false],
     ['households, must-come people and start weekdays', true],
-  ])('equals a day-by-day reading of the rules, with %s', (_, withOptions) => {
-    forTrips(withOptions, ({ snapshot, today }) => {
+  ])('equals a day-by-day reading of the rules, with %s', async (_, withOptions) => {
+    await forTrips(withOptions, ({ snapshot, today }) => {
       expect(rankCandidates(snapshot, today)).toEqual(plainRanking(snapshot, today));
     });
   });
 
-  test('equals it for 50 members over 365 days', () => {
+  test('equals it for 50 members over 365 days', async () => {
     const days = fc.string({
       unit: fc.constantFrom(...'.......uum'),
       minLength: 365,
       maxLength: 365,
     });
-    const snapshot = trip('2027-06-01', '2028-05-30', ...fc.sample(days, { seed: 1, numRuns: 50 }));
+    const snapshot = trip(
+      '2027-06-01',
+      '2028-05-30',
+      ...(await fc.sample(days, { seed: 1, numRuns: 50 })),
+    );
     expect(rankCandidates(snapshot, '2027-06-10')).toEqual(plainRanking(snapshot, '2027-06-10'));
   });
 
@@ -61,15 +65,15 @@ describe('rankCandidates', () => {
   });
 });
 
-test('assessSpan gives each candidate the counts that ranking gave it', () => {
-  forTrips(true, ({ snapshot, today }) => {
+test('assessSpan gives each candidate the counts that ranking gave it', async () => {
+  await forTrips(true, ({ snapshot, today }) => {
     const ranked = rankCandidates(snapshot, today);
     expect(ranked.map((span) => assessSpan(snapshot, span))).toEqual(ranked);
   });
 });
 
-test('exactly the qualifying candidates can be confirmed', () => {
-  forTrips(true, ({ snapshot, today }) => {
+test('exactly the qualifying candidates can be confirmed', async () => {
+  await forTrips(true, ({ snapshot, today }) => {
     const { group } = snapshot;
     const planning = { ...snapshot, group: { ...group, status: 'planning' } };
     const confirmable = [addDays(group.windowStart, -1), ...daysOf(windowOf(group))]
@@ -82,8 +86,8 @@ test('exactly the qualifying candidates can be confirmed', () => {
   });
 });
 
-test('withoutOverlaps keeps spans that share no day, and drops only those that meet a better one', () => {
-  forTrips(true, ({ snapshot, today }) => {
+test('withoutOverlaps keeps spans that share no day, and drops only those that meet a better one', async () => {
+  await forTrips(true, ({ snapshot, today }) => {
     const ranked = rankCandidates(snapshot, today);
     const kept = withoutOverlaps(ranked);
     const taken = new Set();
