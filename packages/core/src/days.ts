@@ -65,6 +65,17 @@ export function spansOverlap(a: Span, b: Span): boolean {
   return a.start <= b.end && b.start <= a.end;
 }
 
+/** The span from one day to another, whichever comes first. */
+export function spanBetween(a: Day, b: Day): Span {
+  return a <= b ? { start: a, end: b } : { start: b, end: a };
+}
+
+/** The day itself if the span has it, else the span's nearer end. */
+export function nearestDayIn(span: Span, day: Day): Day {
+  if (day < span.start) return span.start;
+  return day > span.end ? span.end : day;
+}
+
 export function weekdayOf(day: Day): Weekday {
   // Day number 0 was a Thursday.
   return (((((toDayNumber(day) + 3) % 7) + 7) % 7) + 1) as Weekday;

@@ -1,6 +1,7 @@
 export * from './availability.ts';
 export * from './confirming.ts';
 export * from './days.ts';
+export * from './days-off.ts';
 export * from './errors.ts';
 export * from './invites.ts';
 export * from './limits.ts';

@@ -1,0 +1,73 @@
+import { spanHas, type Day, type Span } from '@tripspan/core';
+import { View } from 'react-native';
+import { Text } from '../../ui/Text';
+import { makeStyles } from '../../ui/theme';
+import { radius } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { gridStyles } from './MonthGrid';
+import { dayOfMonth } from './months';
+
+interface Props {
+  id: string;
+  day: Day;
+  label: string;
+  chosen: Span | null;
+  isToday: boolean;
+  isTabStop: boolean;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+export function PickerDay({ day, label, chosen, isToday, isTabStop, ...button }: Props) {
+  const styles = useStyles();
+  const isChosen = chosen !== null && spanHas(chosen, day);
+  const isFirst = day === chosen?.start;
+  const isLast = day === chosen?.end;
+  const isEnd = isFirst || isLast;
+  const pressed: object = { 'aria-pressed': isChosen, accessibilityState: { selected: isChosen } };
+  return (
+    <Touchable
+      {...button}
+      {...pressed}
+      aria-label={label}
+      tabIndex={isTabStop ? 0 : -1}
+      style={[gridStyles.cell, styles.day]}
+      hoverStyle={styles.hover}
+    >
+      {isChosen && <View style={[styles.band, isFirst && styles.first, isLast && styles.last]} />}
+      {(isEnd || isToday) && <View style={[styles.tile, isEnd && styles.end]} />}
+      <Text
+        variant={isEnd ? 'strong' : 'body'}
+        tone={isEnd ? 'onAccent' : button.disabled ? 'secondary' : 'text'}
+        maxFontSizeMultiplier={2}
+        style={button.disabled && !isChosen && styles.struck}
+      >
+        {dayOfMonth(day)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  day: { borderRadius: radius.tile },
+  hover: { backgroundColor: colors.hover },
+  band: {
+    position: 'absolute',
+    top: 2,
+    bottom: 2,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.free,
+  },
+  first: { left: '50%' },
+  last: { right: '50%' },
+  tile: {
+    position: 'absolute',
+    inset: 2,
+    borderRadius: radius.tile,
+    borderWidth: 1,
+    borderColor: colors.accent,
+  },
+  end: { backgroundColor: colors.accent },
+  struck: { textDecorationLine: 'line-through' },
+}));

@@ -1,0 +1,40 @@
+import { nearestDayIn, type Day, type Span, type Weekday } from '@tripspan/core';
+import { useId, useLayoutEffect, useState } from 'react';
+import { dayAfterKey } from './day-keys';
+
+interface Options {
+  /** Where the tab stop is until a key moves it. */
+  initial: Day;
+  /** The days that can take the focus. */
+  within: Span;
+  weekStart: Weekday;
+  /** Called before the focus moves, so that the day's month can be shown. */
+  onMove?: (day: Day) => void;
+}
+
+/**
+ * Makes a grid of days one tab stop with arrow keys. Spread `keyProps` on a view around the days, and
+ * give each the id `gridId + day`. Only browsers send these key events.
+ */
+export function useTabStop({ initial, within, weekStart, onMove }: Options) {
+  const gridId = useId();
+  const [moved, setMoved] = useState<{ to: Day } | null>(null);
+
+  useLayoutEffect(() => {
+    if (moved) document.getElementById(gridId + moved.to)?.focus();
+  }, [gridId, moved]);
+
+  function onKeyDown(event: KeyboardEvent) {
+    const { id } = event.target as Element;
+    if (!id?.startsWith(gridId) || event.altKey || event.metaKey) return;
+    const next = dayAfterKey(id.slice(gridId.length), event.key, weekStart);
+    if (!next) return;
+    event.preventDefault();
+    const to = nearestDayIn(within, next);
+    onMove?.(to);
+    setMoved({ to });
+  }
+
+  const keyProps: object = { onKeyDown };
+  return { gridId, keyProps, tabStop: nearestDayIn(within, moved?.to ?? initial) };
+}
