@@ -9,6 +9,7 @@ export * from './locales.ts';
 export type * from './model.ts';
 export * from './names.ts';
 export * from './near-misses.ts';
+export * from './quick-fill.ts';
 export * from './ranking.ts';
 export * from './routes.ts';
 export * from './settings.ts';
