@@ -1,0 +1,4 @@
+import { openJsonStore } from './json-store';
+import type { Preferences } from './types';
+
+export const preferences: Preferences = openJsonStore('preferences');
