@@ -1,0 +1,43 @@
+import ICAL from 'ical.js';
+import type { RawEvent } from './scan.ts';
+
+export interface Property {
+  params: { tzid?: string; range?: string };
+  value: string;
+}
+
+// With no types declared, ical.js leaves each value as it was written instead of refusing a sloppy one.
+const UNTYPED = { name: 'untyped', value: {}, param: {}, property: {}, propertyGroups: false };
+
+/** Outlook leaves a zone such as `(UTC+01:00) Amsterdam` unquoted, although it holds a colon. */
+const UNQUOTED_ZONE = /;TZID=(\([^:"]*:\d\d\)[^:"]*):/i;
+
+function parseProperty(line: string): Property {
+  const mended = line.replace(UNQUOTED_ZONE, ';TZID="$1":');
+  const [, params, , value] = ICAL.parse.property(mended, UNTYPED) as [
+    name: string,
+    params: Property['params'],
+    type: string,
+    value: string,
+  ];
+  return { params, value: value.trim() };
+}
+
+/** An event's properties of one name. Those without a value, such as `RRULE:`, count as absent. */
+export function propertiesOf({ lines }: RawEvent, name: string): Property[] {
+  return (lines.get(name) ?? []).map(parseProperty).filter(({ value }) => value !== '');
+}
+
+export function keywordOf(event: RawEvent, name: string): string | null {
+  return propertiesOf(event, name)[0]?.value.toUpperCase() ?? null;
+}
+
+export function unescapeText(value: string): string {
+  return value.replace(/\\([\\,;]|n)/gi, (_, char: string) => (/n/i.test(char) ? ' ' : char));
+}
+
+/** Never fails, since it also names an event that cannot be read. */
+export function titleOf({ lines }: RawEvent): string {
+  const line = lines.get('SUMMARY')?.[0] ?? '';
+  return unescapeText(line.replace(/^(?:"[^"]*"|[^:"])*:/, '')).trim();
+}

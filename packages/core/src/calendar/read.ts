@@ -1,0 +1,111 @@
+import { MS_PER_DAY, toDay, toDayNumber } from '../days.ts';
+import { CalendarError } from './calendar-error.ts';
+import { parseEvent, type CalendarEvent } from './events.ts';
+import { intlZone, type IntlZone } from './intl-zone.ts';
+import { titleOf } from './properties.ts';
+import { scanCalendar, type RawEvent } from './scan.ts';
+import { instancesOf, isNear, type Instance, type Scope } from './series.ts';
+import { dayNumberOf, instantOf, totalMs } from './stamps.ts';
+import type { CalendarReading, CalendarView, EventProblem, Occurrence } from './types.ts';
+import { groupByUid } from './uids.ts';
+import { createZoneFinder } from './zones.ts';
+
+const STEPS_PER_FILE = 300_000;
+const ZONE_MARGIN_MS = 2 * MS_PER_DAY;
+/** Scanning takes about this share of the time. */
+const SCAN_SHARE = 0.5;
+
+/**
+ * Reads a calendar in small steps, each of which yields the share done, from 0 to 1. Throws a
+ * `CalendarError` for a file that cannot be used at all.
+ */
+export function* readCalendarInSteps(
+  text: string,
+  view: CalendarView,
+): Generator<number, CalendarReading> {
+  const scan = scanCalendar(text);
+  let scanned = scan.next();
+  for (; !scanned.done; scanned = scan.next()) yield scanned.value * SCAN_SHARE;
+
+  const viewer = intlZone(view.timeZone);
+  const findZone = createZoneFinder(scanned.value.zones);
+  const scope: Scope = {
+    viewer,
+    fromMs: toDayNumber(view.start) * MS_PER_DAY - ZONE_MARGIN_MS,
+    toMs: (toDayNumber(view.end) + 1) * MS_PER_DAY + ZONE_MARGIN_MS,
+    budget: { steps: STEPS_PER_FILE },
+  };
+  const occurrences: Occurrence[] = [];
+  const problems: EventProblem[] = [];
+  const report = (reason: EventProblem['reason'], raw: RawEvent) =>
+    problems.push({ reason, title: titleOf(raw), line: raw.line });
+
+  /** One bad event costs only itself. */
+  function attempt<Result>(raw: RawEvent, work: () => Result[]): Result[] {
+    try {
+      return work();
+    } catch (error) {
+      if (error instanceof CalendarError) throw error;
+      report('unreadable', raw);
+      return [];
+    }
+  }
+
+  function parse(raw: RawEvent): CalendarEvent[] {
+    let knowsZones = true;
+    const zoneNamed = (tzid: string) => {
+      const zone = findZone(tzid);
+      knowsZones &&= zone !== null;
+      return zone ?? viewer;
+    };
+    const event = parseEvent(raw, { viewer, zoneNamed });
+    if (!knowsZones && (event.rules.length > 0 || isNear(event, scope)))
+      report('unknown_zone', raw);
+    return [event];
+  }
+
+  function add(instances: readonly Instance[]) {
+    for (const instance of instances) {
+      const occurrence = occurrenceOf(instance, viewer);
+      if (occurrence.firstDay <= view.end && occurrence.lastDay >= view.start) {
+        occurrences.push(occurrence);
+      }
+    }
+  }
+
+  const groups = groupByUid(scanned.value.events);
+  for (const [index, group] of groups.entries()) {
+    const changes = group.changes.flatMap((raw) => attempt(raw, () => parse(raw)));
+    // Someone invited to a single instance gets the change without its series.
+    if (group.series.length === 0) {
+      add(changes.filter((one) => isNear(one, scope)).map((one) => ({ ...one, yearly: false })));
+    }
+    for (const raw of group.series) {
+      add(attempt(raw, () => parse(raw).flatMap((series) => instancesOf(series, changes, scope))));
+      yield SCAN_SHARE + ((1 - SCAN_SHARE) * index) / groups.length;
+    }
+  }
+  occurrences.sort((a, b) => Number(a.firstDay > b.firstDay) - Number(a.firstDay < b.firstDay));
+  return { occurrences, problems };
+}
+
+const LAST_DAY = toDayNumber('9999-12-31');
+
+function occurrenceOf({ start, length, details, yearly }: Instance, viewer: IntlZone): Occurrence {
+  const endMs = start.wallMs + length.wallMs;
+  const [fromMs, untilMs] = start.isDate
+    ? [start.wallMs, endMs + length.elapsedMs]
+    : [
+        viewer.toWall(instantOf(start)),
+        viewer.toWall(start.zone.toInstant(endMs) + length.elapsedMs),
+      ];
+  return {
+    firstDay: toDay(dayNumberOf(fromMs)),
+    // An end is exclusive, so one at midnight does not touch that day.
+    lastDay: toDay(Math.min(dayNumberOf(Math.max(fromMs, untilMs - 1)), LAST_DAY)),
+    allDay: start.isDate,
+    ...details,
+    lengthMs: totalMs(length),
+    yearly,
+  };
+}

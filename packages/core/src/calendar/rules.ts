@@ -1,0 +1,107 @@
+import ICAL from 'ical.js';
+import { MS_PER_DAY } from '../days.ts';
+import { CalendarError } from './calendar-error.ts';
+import type { Zone } from './intl-zone.ts';
+import { parseStamp, type Stamp } from './stamps.ts';
+
+/** ical.js repeats the wall time. UNTIL is kept apart from it, since it may be in another zone. */
+export interface Rule {
+  recur: ICAL.Recur;
+  until: Stamp | null;
+}
+
+/** The steps that all of a file's rules may still take. */
+export interface Budget {
+  steps: number;
+}
+
+/** More than an hourly event needs for a year. */
+const STEPS_PER_RULE = 20_000;
+const LONGEST_INTERVAL = 1000;
+const MONTH_LENGTHS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+const PERIOD_MS: Record<string, number> = {
+  SECONDLY: 1000,
+  MINUTELY: 60_000,
+  HOURLY: 3_600_000,
+  DAILY: MS_PER_DAY,
+  WEEKLY: 7 * MS_PER_DAY,
+};
+
+export function parseRule(value: string, zone: Zone): Rule {
+  const parts = value.toUpperCase().replace(/\s/g, '').split(';');
+  const until = parts.find((part) => /^UNTIL=./.test(part))?.slice('UNTIL='.length);
+  const known = parts.filter((part) => /^(FREQ|INTERVAL|COUNT|WKST|BY[A-Z]+)=[^=]/.test(part));
+  const recur = ICAL.Recur.fromString(known.join(';'));
+  if (!recur.freq || recur.interval > LONGEST_INTERVAL) throw new RangeError(`${value} is no rule`);
+  // ical.js gives wrong dates for these, and wrong dates are worse than an event reported as unread.
+  if (/BYWEEKNO|\d\d(MO|TU|WE|TH|FR|SA|SU)/.test(known.join())) {
+    throw new RangeError(`${value} is not supported`);
+  }
+  if (recur.count !== null && recur.count < 1) recur.count = null;
+  for (const name of ['BYMONTH', 'BYMONTHDAY', 'BYHOUR', 'BYMINUTE', 'BYSECOND'] as const) {
+    recur.parts[name]?.sort((a, b) => a - b);
+  }
+  return { recur, until: until ? parseStamp(until, zone) : null };
+}
+
+/** The wall times at which a rule repeats `start`, from about `fromMs` and up to `toMs`. */
+export function repeats(
+  { recur }: Rule,
+  start: Stamp,
+  [fromMs, toMs]: [number, number],
+  budget: Budget,
+  title: string,
+): number[] {
+  if (namesNoDate(recur)) throw new CalendarError('impossible_rule', title);
+  const firstMs = skipAhead(recur, start.wallMs, fromMs);
+  const bounded = recur.clone();
+  bounded.until = timeAt(toMs);
+  const iterator = bounded.iterator(timeAt(firstMs));
+
+  // Its search for the next date has no limit of its own, but asks this at every step.
+  const matches = iterator.check_contracting_rules.bind(iterator);
+  let steps = 0;
+  iterator.check_contracting_rules = () => {
+    if (++steps > STEPS_PER_RULE) throw new CalendarError('endless_rule', title);
+    if (--budget.steps < 0) throw new CalendarError('too_many_events');
+    return (
+      wallOf(iterator.last) > toMs || (matches() && !isRolledOver(recur, start, iterator.last))
+    );
+  };
+
+  const found: number[] = [];
+  for (let time = iterator.next(); time; time = iterator.next()) {
+    const wallMs = wallOf(time);
+    if (wallMs >= fromMs && !isRolledOver(recur, start, time)) found.push(wallMs);
+  }
+  return found;
+}
+
+/** A daily event from ten years ago need not be walked through. One with a COUNT must be. */
+function skipAhead({ freq, interval, count }: ICAL.Recur, startMs: number, toMs: number): number {
+  const periodMs = (PERIOD_MS[freq] ?? 0) * interval;
+  if (count || !periodMs) return startMs;
+  return startMs + Math.max(0, Math.floor((toMs - startMs) / periodMs) - 1) * periodMs;
+}
+
+function namesNoDate({ parts: { BYMONTH, BYMONTHDAY } }: ICAL.Recur): boolean {
+  if (!BYMONTH || !BYMONTHDAY) return false;
+  return BYMONTH.every((month) =>
+    BYMONTHDAY.every((day) => Math.abs(day) > MONTH_LENGTHS[month - 1]!),
+  );
+}
+
+/** ical.js turns a yearly 29 February into 1 March, where RFC 5545 skips that year. */
+function isRolledOver({ freq, parts }: ICAL.Recur, start: Stamp, time: ICAL.Time): boolean {
+  if (freq !== 'YEARLY' || parts.BYDAY || parts.BYYEARDAY) return false;
+  const days = parts.BYMONTHDAY ?? [new Date(start.wallMs).getUTCDate()];
+  return days.every((day) => day > 0 && day !== time.day);
+}
+
+function timeAt(wallMs: number): ICAL.Time {
+  return ICAL.Time.fromJSDate(new Date(wallMs), true);
+}
+
+function wallOf({ year, month, day, hour, minute, second }: ICAL.Time): number {
+  return Date.UTC(year, month - 1, day, hour, minute, second);
+}
