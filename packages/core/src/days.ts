@@ -49,8 +49,19 @@ export function spanFrom(start: Day, length: number): Span {
 }
 
 export function daysOf(span: Span): Day[] {
-  const first = toDayNumber(span.start);
-  return Array.from({ length: spanLength(span) }, (_, offset) => toDay(first + offset));
+  const days: Day[] = [];
+  const last = toDayNumber(span.end);
+  let day = '';
+  for (let number = toDayNumber(span.start); number <= last; number++) {
+    // Formatting a Date is slow, and only needed where a month may end.
+    const dayOfMonth = Number(day.slice(8));
+    day =
+      day && dayOfMonth < 28
+        ? day.slice(0, 8) + String(dayOfMonth + 1).padStart(2, '0')
+        : toDay(number);
+    days.push(day);
+  }
+  return days;
 }
 
 export function spanHas(span: Span, day: Day): boolean {

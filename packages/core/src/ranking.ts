@@ -1,5 +1,13 @@
 import { attendance, countPeople, DAY_CHARS } from './availability.ts';
-import { daysBetween, daysOf, spansOverlap, weekdayOf, type Day, type Span } from './days.ts';
+import {
+  daysBetween,
+  daysOf,
+  spansOverlap,
+  weekdayOf,
+  type Day,
+  type Span,
+  type Weekday,
+} from './days.ts';
 import type { Candidate, CompactMember, GroupSettings } from './model.ts';
 
 /** What ranking reads of a compact snapshot. */
@@ -10,8 +18,7 @@ export interface Rankable {
     Partial<Pick<CompactMember, 'partySize' | 'required'>>)[];
 }
 
-const UNAVAILABLE = DAY_CHARS.unavailable.charCodeAt(0);
-const MAYBE = DAY_CHARS.maybe.charCodeAt(0);
+const { unavailable: UNAVAILABLE, maybe: MAYBE } = DAY_CHARS;
 
 /** Every span that starts today or later on an allowed weekday, best first. */
 export function rankCandidates({ group, members }: Rankable, today: Day): Candidate[] {
@@ -20,47 +27,56 @@ export function rankCandidates({ group, members }: Rankable, today: Day): Candid
   const pastDays = daysBetween(group.windowStart, firstDay);
   const days = daysOf({ start: firstDay, end: group.windowEnd });
   const people = countPeople(members);
-
-  const candidates = days.slice(tripLength - 1).map((end, index): Candidate => ({
-    start: days[index]!,
-    end,
-    availableCount: people,
-    maybeCount: 0,
-    unavailableUserIds: [],
-    meetsHeadcount: false,
-    qualifies: true,
+  const firstWeekday = weekdayOf(firstDay);
+  const trails = members.map(({ userId, days: marks, partySize = 1, required = false }) => ({
+    userId,
+    marks,
+    partySize,
+    required,
+    lastUnavailable: -1,
+    lastMaybe: -1,
   }));
 
-  // One pass per member: a mark touches the span that ends here unless it lies before its start.
-  for (const { userId, days: marks, partySize = 1, required = false } of members) {
-    let lastUnavailable = -1;
-    let lastMaybe = -1;
-    for (let last = 0; last < days.length; last++) {
-      const mark = marks.charCodeAt(pastDays + last);
-      if (mark === UNAVAILABLE) lastUnavailable = last;
-      else if (mark === MAYBE) lastMaybe = last;
+  // One pass over the days: a member's latest marks touch the span that ends here unless they lie before its start.
+  const candidates: Candidate[] = [];
+  const missing: string[] = [];
+  for (let last = 0; last < days.length; last++) {
+    const first = last - tripLength + 1;
+    const offset = pastDays + last;
+    let missingCount = 0;
+    let availableCount = people;
+    let maybeCount = 0;
+    let hasRequired = true;
+    for (let index = 0; index < trails.length; index++) {
+      const trail = trails[index]!;
+      const mark = trail.marks[offset];
+      if (mark === UNAVAILABLE) trail.lastUnavailable = last;
+      else if (mark === MAYBE) trail.lastMaybe = last;
 
-      const first = last - tripLength + 1;
-      if (first < 0) continue;
-      const candidate = candidates[first]!;
-      if (lastUnavailable >= first) {
-        candidate.availableCount -= partySize;
-        candidate.unavailableUserIds.push(userId);
-        if (required) candidate.qualifies = false;
-      } else if (lastMaybe >= first) {
-        candidate.maybeCount += partySize;
+      if (trail.lastUnavailable >= first) {
+        missing[missingCount++] = trail.userId;
+        availableCount -= trail.partySize;
+        if (trail.required) hasRequired = false;
+      } else if (trail.lastMaybe >= first) {
+        maybeCount += trail.partySize;
       }
     }
-  }
 
-  for (const candidate of candidates) {
-    candidate.meetsHeadcount = candidate.availableCount >= minHeadcount;
-    candidate.qualifies &&= candidate.meetsHeadcount;
+    if (first < 0) continue;
+    const weekday = (((firstWeekday + first - 1) % 7) + 1) as Weekday;
+    if (startWeekdays && !startWeekdays.includes(weekday)) continue;
+    const meetsHeadcount = availableCount >= minHeadcount;
+    candidates.push({
+      start: days[first]!,
+      end: days[last]!,
+      availableCount,
+      maybeCount,
+      unavailableUserIds: missing.slice(0, missingCount),
+      meetsHeadcount,
+      qualifies: meetsHeadcount && hasRequired,
+    });
   }
-  const allowed = startWeekdays
-    ? candidates.filter(({ start }) => startWeekdays.includes(weekdayOf(start)))
-    : candidates;
-  return allowed.sort(byRank);
+  return candidates.sort(byRank);
 }
 
 function byRank(a: Candidate, b: Candidate): number {
