@@ -1,7 +1,10 @@
+import { useLingui } from '@lingui/react/macro';
+import X from 'lucide-react-native/icons/x';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
-import { Inline } from './Stack';
+import { IconButton } from './IconButton';
+import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { radius, space, TOUCH_TARGET } from './tokens';
@@ -9,24 +12,33 @@ import { typefaces } from './typefaces';
 
 interface Props {
   text: string;
+  detail?: string;
   kind?: 'info' | 'warning' | 'danger';
   icon?: Glyph;
   action?: { label: string; onPress: () => void; pending?: boolean };
+  onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A line that stays for as long as it is true. */
-export function Banner({ text, kind = 'info', icon, action, style }: Props) {
+export function Banner({ text, detail, kind = 'info', icon, action, onDismiss, style }: Props) {
+  const { t } = useLingui();
   const styles = useStyles();
   return (
     <View style={[styles.banner, styles[kind], style]}>
       <Inline style={styles.words}>
         {icon && <Icon glyph={icon} size={18} />}
-        <Text role="status" variant="small" style={styles.text}>
-          {text}
-        </Text>
+        <Stack grow role="status">
+          <Text variant={detail ? 'smallStrong' : 'small'}>{text}</Text>
+          {detail ? (
+            <Text variant="small" tone="secondary">
+              {detail}
+            </Text>
+          ) : null}
+        </Stack>
       </Inline>
       {action && <Button kind="plain" {...action} />}
+      {onDismiss && <IconButton label={t`Dismiss`} icon={X} tone="secondary" onPress={onDismiss} />}
     </View>
   );
 }
@@ -45,11 +57,10 @@ const useStyles = makeStyles((colors) => ({
   words: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: typefaces.scaled(170),
+    flexBasis: typefaces.scaled(150),
     paddingVertical: space.m,
     paddingRight: space.s,
   },
-  text: { flex: 1 },
   info: { backgroundColor: colors.free },
   warning: { backgroundColor: colors.warningFill },
   danger: { backgroundColor: colors.dangerFill },
