@@ -1,5 +1,5 @@
 import { nearestDayIn, type Day, type Span, type Weekday } from '@tripspan/core';
-import { useId, useLayoutEffect, useState } from 'react';
+import { useId, useLayoutEffect, useRef, useState } from 'react';
 import { dayAfterKey } from './day-keys';
 
 interface Options {
@@ -18,11 +18,13 @@ interface Options {
  */
 export function useTabStop({ initial, within, weekStart, onMove }: Options) {
   const gridId = useId();
-  const [moved, setMoved] = useState<{ to: Day } | null>(null);
+  const [moved, setMoved] = useState<Day | null>(null);
+  const awaitsFocus = useRef(false);
 
   useLayoutEffect(() => {
-    if (moved) document.getElementById(gridId + moved.to)?.focus();
-  }, [gridId, moved]);
+    if (awaitsFocus.current) document.getElementById(gridId + moved)?.focus();
+    awaitsFocus.current = false;
+  });
 
   function onKeyDown(event: KeyboardEvent) {
     const { id } = event.target as Element;
@@ -31,10 +33,14 @@ export function useTabStop({ initial, within, weekStart, onMove }: Options) {
     if (!next) return;
     event.preventDefault();
     const to = nearestDayIn(within, next);
+    // The day's month may not be on the page yet.
+    const shown = document.getElementById(gridId + to);
+    shown?.focus();
+    awaitsFocus.current = !shown;
     onMove?.(to);
-    setMoved({ to });
+    setMoved(to);
   }
 
   const keyProps: object = { onKeyDown };
-  return { gridId, keyProps, tabStop: nearestDayIn(within, moved?.to ?? initial) };
+  return { gridId, keyProps, tabStop: nearestDayIn(within, moved ?? initial) };
 }

@@ -1,0 +1,95 @@
+import {
+  addDays,
+  nearestDayIn,
+  spanHas,
+  type Day,
+  type Holiday,
+  type Span,
+  type Weekday,
+} from '@tripspan/core';
+import type { HolidayNames } from '../../../trip/dates/useHolidays';
+import { columnOf, monthsOf, weeksOf, type Week } from '../../../trip/month-grid/months';
+import { space, TOUCH_TARGET } from '../../../ui/tokens';
+
+export interface Metrics {
+  /** The room on either side of the seven columns. */
+  margin: number;
+  cellWidth: number;
+  rowHeight: number;
+  headingHeight: number;
+  holidayHeight: number;
+}
+
+export interface MonthLayout {
+  span: Span;
+  weeks: Week[];
+  holidays: Holiday[];
+  top: number;
+  height: number;
+}
+
+/** Every size is worked out, not measured: a month takes its room before its days exist. */
+export interface Layout {
+  metrics: Metrics;
+  weekStart: Weekday;
+  months: MonthLayout[];
+}
+
+const WIDEST_CELL = 76;
+const SNUG_MARGIN = 13;
+
+/** On the narrowest phones the margin gives way, so that each day stays a full touch target. */
+export function metricsFor(width: number, textScale: number): Metrics {
+  const cellWidth = Math.min(
+    Math.max((width - 2 * SNUG_MARGIN) / 7, TOUCH_TARGET),
+    WIDEST_CELL,
+    width / 7,
+  );
+  return {
+    margin: (width - 7 * cellWidth) / 2,
+    cellWidth,
+    rowHeight: Math.round(Math.max(30 + 24 * textScale, cellWidth * 0.82)),
+    headingHeight: Math.round(25 * textScale) + space.s,
+    holidayHeight: Math.round(20 * textScale),
+  };
+}
+
+export function layOut(
+  window: Span,
+  weekStart: Weekday,
+  metrics: Metrics,
+  holidayNames: HolidayNames | null,
+): Layout {
+  const allHolidays = [...(holidayNames ?? [])].map(([date, name]) => ({ date, name }));
+  let bottom = 0;
+  const months = monthsOf(window).map((span) => {
+    const weeks = weeksOf(span, weekStart);
+    const holidays = allHolidays.filter(({ date }) => spanHas(span, date));
+    const height =
+      metrics.headingHeight +
+      weeks.length * metrics.rowHeight +
+      holidays.length * metrics.holidayHeight +
+      space.l;
+    bottom += height;
+    return { span, weeks, holidays, top: bottom - height, height };
+  });
+  return { metrics, weekStart, months };
+}
+
+export function monthIndexAt({ months }: Layout, y: number): number {
+  return Math.max(0, months.filter(({ top }) => top <= y).length - 1);
+}
+
+/** The day at a point of the scrolled content or, on a heading or a blank, the nearest one. */
+export function dayAt(layout: Layout, x: number, y: number): { day: Day; isExact: boolean } {
+  const { margin, cellWidth, rowHeight, headingHeight } = layout.metrics;
+  const { span, top, weeks } = layout.months[monthIndexAt(layout, y)]!;
+  const row = Math.floor((y - top - headingHeight) / rowHeight);
+  const column = Math.floor((x - margin) / cellWidth);
+  const cell = row * 7 + Math.max(0, Math.min(6, column));
+  const day = nearestDayIn(
+    span,
+    addDays(span.start, cell - columnOf(span.start, layout.weekStart)),
+  );
+  return { day, isExact: weeks[row]?.[column] === day };
+}
