@@ -7,15 +7,24 @@ interface Props {
   paths: TilePaths;
   width: number;
   height: number;
+  /** Fills its parent's width, which may differ a little from the one that it was drawn for. */
+  stretch?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Any number of status tiles as one drawing. What they say must also be given in words. */
-export function StatusTiles({ paths, ...frame }: Props) {
+export function StatusTiles({ paths, width, height, stretch, style }: Props) {
   const colors = useColors();
   const { free, maybe, unavailable, silent, cross, corner } = paths;
   return (
-    <Svg aria-hidden {...frame}>
+    <Svg
+      aria-hidden
+      width={stretch ? '100%' : width}
+      height={height}
+      viewBox={`0 0 ${width} ${height}`}
+      preserveAspectRatio="none"
+      style={style}
+    >
       {free ? <Path d={free} fill={colors.free} /> : null}
       {maybe ? <Path d={maybe} fill={colors.maybe} stroke={colors.maybeMark} /> : null}
       {corner ? <Path d={corner} fill={colors.maybeMark} /> : null}

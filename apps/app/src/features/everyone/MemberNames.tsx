@@ -1,0 +1,58 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { CompactMember } from '@tripspan/core';
+import { memo, type Ref } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useUser } from '../../state/useClient';
+import type { GridMetrics } from './grid-metrics';
+import { MemberRow } from './MemberRow';
+import { memberId } from './useGridFocus';
+
+interface Props {
+  ref: Ref<LegendListRef>;
+  gridId: string;
+  members: readonly CompactMember[];
+  focusedRow: number | null;
+  metrics: GridMetrics;
+  onScroll: (y: number) => void;
+  onPress: (userId: string) => void;
+}
+
+export const MemberNames = memo(function MemberNames(props: Props) {
+  const { ref, gridId, members, focusedRow, metrics, onScroll, onPress } = props;
+  const ownId = useUser()?.id;
+  const { height } = useWindowDimensions();
+  // Wherever an arrow key can lead has to exist already, or it could not take the focus.
+  const row = focusedRow ?? 0;
+  const reachable = [0, row - 1, row, row + 1, members.length - 1];
+  return (
+    <LegendList
+      ref={ref}
+      recycleItems
+      data={members}
+      extraData={`${focusedRow} ${metrics.rowHeight}`}
+      keyExtractor={({ userId }) => userId}
+      getFixedItemSize={() => metrics.rowHeight}
+      estimatedItemSize={metrics.rowHeight}
+      estimatedListSize={{ width: metrics.nameWidth, height: height / 2 }}
+      drawDistance={2 * metrics.rowHeight}
+      alwaysRender={{ indices: reachable.filter((index) => index in members) }}
+      maintainVisibleContentPosition={false}
+      showsVerticalScrollIndicator={false}
+      bounces={false}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+      style={styles.list}
+      renderItem={({ item, index }) => (
+        <MemberRow
+          id={memberId(gridId, index)}
+          member={item}
+          isMe={item.userId === ownId}
+          isTabStop={index === focusedRow}
+          height={metrics.rowHeight}
+          onPress={onPress}
+        />
+      )}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

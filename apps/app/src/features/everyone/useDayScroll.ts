@@ -1,0 +1,73 @@
+import {
+  addDays,
+  daysBetween,
+  nearestDayIn,
+  spanLength,
+  type Day,
+  type Span,
+} from '@tripspan/core';
+import { useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { monthOf } from '../../trip/month-grid/months';
+import { space } from '../../ui/tokens';
+import { BLOCK_COLUMNS, blocksAround } from './grid-metrics';
+
+interface Options {
+  window: Span;
+  /** What should be in view at first. */
+  opening: Span | undefined;
+  columnWidth: number;
+  viewport: number;
+}
+
+/** The grid's sideways position. It renders again only for a new month, block or end. */
+export function useDayScroll({ window, opening, columnWidth, viewport }: Options) {
+  const columns = spanLength(window);
+  const contentWidth = columns * columnWidth + space.l;
+  const furthest = Math.max(0, contentWidth - viewport);
+  const xOf = (day: Day) =>
+    Math.max(0, Math.min(furthest, daysBetween(window.start, day) * columnWidth));
+  const dayAt = (x: number) =>
+    nearestDayIn(window, addDays(window.start, Math.round(x / columnWidth)));
+  const placeAt = (x: number) => ({
+    month: monthOf(dayAt(x)).start,
+    block: Math.floor(x / columnWidth / BLOCK_COLUMNS),
+    atStart: x < 1,
+    // Kept as a position, since the end moves when the window or the screen changes.
+    endX: x > furthest - 1 ? furthest : null,
+  });
+
+  const [openingX] = useState(() => {
+    const fits = !opening || (daysBetween(window.start, opening.end) + 1) * columnWidth <= viewport;
+    return fits ? 0 : xOf(addDays(opening.start, -1));
+  });
+  const [place, setPlace] = useState(() => placeAt(openingX));
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const x = useRef(openingX);
+  const scrollTo = (day: Day) => scroller.current?.scrollTo({ x: xOf(day), animated: false });
+
+  function onScroll(to: number) {
+    x.current = to;
+    const next = placeAt(to);
+    if (JSON.stringify(next) !== JSON.stringify(place)) setPlace(next);
+  }
+
+  // Browsers have no initial offset.
+  useLayoutEffect(() => scroller.current?.scrollTo({ x: x.current, animated: false }), []);
+
+  const blockCount = Math.ceil(columns / BLOCK_COLUMNS);
+  return {
+    scroller,
+    openingX,
+    contentWidth,
+    onScroll,
+    blocks: blocksAround(place.block, viewport, BLOCK_COLUMNS * columnWidth, blockCount),
+    monthBar: {
+      month: place.month,
+      atStart: place.atStart || furthest === 0,
+      atEnd: place.endX === furthest || furthest === 0,
+      onPrevious: () => scrollTo(monthOf(addDays(dayAt(x.current), -1)).start),
+      onNext: () => scrollTo(monthOf(dayAt(x.current), 1).start),
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { useLingui } from '@lingui/react/macro';
+import { cleanLine, initialOf, sameName, type Group } from '@tripspan/core';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAction } from '../../state/useAction';
+import { useClient } from '../../state/useClient';
+import { Avatar } from '../../ui/Avatar';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { Row, RowGroup } from '../../ui/Row';
+import { Stack } from '../../ui/Stack';
+import { TextField } from '../../ui/TextField';
+
+export function ExpectedFriends({ group, canEdit }: { group: Group; canEdit: boolean }) {
+  const { t } = useLingui();
+  const client = useClient();
+  const [typed, setTyped] = useState('');
+  const { id, expectedNames } = group;
+
+  const add = useAction(
+    async () => {
+      const names = [...expectedNames, ...typed.split(',').map(cleanLine)].filter(
+        (name, index, all) => name && all.findIndex((other) => sameName(name, other)) === index,
+      );
+      await client.groups.update(id, { expectedNames: names });
+      setTyped('');
+    },
+    { fields: ['expectedNames'] },
+  );
+  const remove = useAction((name: string) =>
+    client.groups.update(id, { expectedNames: expectedNames.filter((other) => other !== name) }),
+  );
+  const hasName = cleanLine(typed) !== '';
+
+  return (
+    <>
+      {expectedNames.length > 0 && (
+        <RowGroup title={t`Not joined yet`}>
+          {expectedNames.map((name) => (
+            <Row
+              key={name}
+              leading={<Avatar dashed initial={initialOf(name)} />}
+              label={name}
+              trailing={
+                canEdit && (
+                  <IconButton
+                    label={t`Remove ${name}`}
+                    icon={X}
+                    tone="secondary"
+                    onPress={() => remove.run(name)}
+                    style={styles.remove}
+                  />
+                )
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+      {canEdit && (
+        <Stack gap="s">
+          <TextField
+            label={t`Who else do you expect?`}
+            hint={t`Separate names with commas. Each goes when that friend joins.`}
+            autoCapitalize="words"
+            returnKeyType="done"
+            value={typed}
+            onChangeText={setTyped}
+            onSubmitEditing={() => hasName && add.run()}
+            error={add.errors.expectedNames}
+          />
+          {hasName && <Button label={t`Add`} pending={add.pending} onPress={() => add.run()} />}
+        </Stack>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ remove: { marginVertical: -4, marginRight: -12 } });

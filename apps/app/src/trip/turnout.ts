@@ -1,0 +1,37 @@
+import {
+  assessSpan,
+  attendance,
+  countPeople,
+  spanLength,
+  type Candidate,
+  type CompactMember,
+  type Snapshot,
+  type Span,
+} from '@tripspan/core';
+import type { TileStatus } from './status-shapes';
+
+/** Who can go on a span, as every screen tells it. Counts are of people. */
+export interface Turnout extends Candidate {
+  peopleCount: number;
+  /** Those who count as available only because they have not said otherwise. */
+  silentCount: number;
+  members: Record<TileStatus, CompactMember[]>;
+  missingRequired: CompactMember[];
+  heartedBy: CompactMember[];
+}
+
+export const TURNOUT_ORDER = ['free', 'maybe', 'silent', 'unavailable'] as const;
+
+export function turnoutOf(snapshot: Snapshot, span: Span): Turnout {
+  const { free, maybe, unavailable } = attendance(snapshot, span);
+  const silent = free.filter(({ answered }) => !answered);
+  const takesHearts = spanLength(span) === snapshot.group.tripLength;
+  return {
+    ...assessSpan(snapshot, span),
+    peopleCount: countPeople(snapshot.members),
+    silentCount: countPeople(silent) + countPeople(maybe.filter(({ answered }) => !answered)),
+    members: { free: free.filter(({ answered }) => answered), maybe, silent, unavailable },
+    missingRequired: unavailable.filter(({ required }) => required),
+    heartedBy: snapshot.members.filter(({ hearts }) => takesHearts && hearts.includes(span.start)),
+  };
+}
