@@ -1,9 +1,8 @@
-/**
- * @format
- */
-
+import './src/platform/polyfills';
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
+import { App } from './src/App';
+import { system } from './src/platform/push/system';
 
-AppRegistry.registerComponent(appName, () => App);
+system.listen();
+AppRegistry.registerComponent(name, () => App);

@@ -1,11 +1,11 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+const settings = require('./phone-settings');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const workspace = path.resolve(__dirname, '../..');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: ['node_modules', 'packages'].map((folder) => path.join(workspace, folder)),
+  // Babel writes the settings into the code, which Metro's cache cannot know.
+  cacheVersion: JSON.stringify(settings),
+});

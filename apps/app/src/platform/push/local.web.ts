@@ -1,5 +1,5 @@
 import type { PushChannel, PushPermission, Unsubscribe } from '@tripspan/client';
-import { pathOfNotice } from './notice-data';
+import { notificationId, pathOfNotice } from './notice-data';
 
 const PERMISSIONS = { granted: 'granted', denied: 'denied', default: 'undecided' } as const;
 
@@ -37,7 +37,7 @@ export const localChannel: PushChannel = {
     if (permission() !== 'granted') return;
     const data = { type, groupId };
     // Every open tab hears the notice. One tag makes them one notification.
-    const options = { body, data, tag: `${type}:${groupId}`, icon: '/icon-192.png' };
+    const options = { body, data, tag: notificationId(data), icon: '/icon-192.png' };
     const registration = await worker?.getRegistration();
     // Phones' browsers show only a worker's notifications; the development server has no worker.
     if (registration?.active) return registration.showNotification(title, options);
