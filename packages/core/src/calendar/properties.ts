@@ -28,16 +28,19 @@ export function propertiesOf({ lines }: RawEvent, name: string): Property[] {
   return (lines.get(name) ?? []).map(parseProperty).filter(({ value }) => value !== '');
 }
 
+/** The first value of a name, without the cost of parsing its parameters. Never fails. */
+export function rawValueOf({ lines }: RawEvent, name: string): string {
+  return (lines.get(name)?.[0] ?? '').replace(/^[^:"]*(?:"[^"]*"[^:"]*)*:/, '').trim();
+}
+
 export function keywordOf(event: RawEvent, name: string): string | null {
-  return propertiesOf(event, name)[0]?.value.toUpperCase() ?? null;
+  return rawValueOf(event, name).toUpperCase() || null;
 }
 
 export function unescapeText(value: string): string {
   return value.replace(/\\([\\,;]|n)/gi, (_, char: string) => (/n/i.test(char) ? ' ' : char));
 }
 
-/** Never fails, since it also names an event that cannot be read. */
-export function titleOf({ lines }: RawEvent): string {
-  const line = lines.get('SUMMARY')?.[0] ?? '';
-  return unescapeText(line.replace(/^(?:"[^"]*"|[^:"])*:/, '')).trim();
+export function titleOf(event: RawEvent): string {
+  return unescapeText(rawValueOf(event, 'SUMMARY')).trim();
 }

@@ -2,7 +2,7 @@ import { MS_PER_DAY, toDay, toDayNumber } from '../days.ts';
 import { CalendarError } from './calendar-error.ts';
 import { parseEvent, type CalendarEvent } from './events.ts';
 import { intlZone, type IntlZone } from './intl-zone.ts';
-import { titleOf } from './properties.ts';
+import { rawValueOf, titleOf } from './properties.ts';
 import { scanCalendar, type RawEvent } from './scan.ts';
 import { instancesOf, isNear, type Instance, type Scope } from './series.ts';
 import { dayNumberOf, instantOf, totalMs } from './stamps.ts';
@@ -73,8 +73,18 @@ export function* readCalendarInSteps(
     }
   }
 
+  // Most of a calendar is single events that ended long ago, which their text alone can show.
+  const longAgo = toDay(dayNumberOf(scope.fromMs)).replaceAll('-', '');
+  const isBefore = (value: string) => /^\d{8}/.test(value) && value < longAgo;
+  const isPlainlyOver = (raw: RawEvent) =>
+    !raw.lines.has('RRULE') &&
+    !raw.lines.has('RDATE') &&
+    isBefore(rawValueOf(raw, 'DTEND')) &&
+    isBefore(rawValueOf(raw, 'DTSTART'));
+
   const groups = groupByUid(scanned.value.events);
   for (const [index, group] of groups.entries()) {
+    if (group.changes.length === 0 && group.series.every(isPlainlyOver)) continue;
     const changes = group.changes.flatMap((raw) => attempt(raw, () => parse(raw)));
     // Someone invited to a single instance gets the change without its series.
     if (group.series.length === 0) {

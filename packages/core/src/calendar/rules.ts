@@ -2,6 +2,7 @@ import ICAL from 'ical.js';
 import { MS_PER_DAY } from '../days.ts';
 import { CalendarError } from './calendar-error.ts';
 import type { Zone } from './intl-zone.ts';
+import { belongsToRule } from './rule-faults.ts';
 import { parseStamp, type Stamp } from './stamps.ts';
 
 /** ical.js repeats the wall time. UNTIL is kept apart from it, since it may be in another zone. */
@@ -53,10 +54,12 @@ export function repeats(
   title: string,
 ): number[] {
   if (namesNoDate(recur)) throw new CalendarError('impossible_rule', title);
-  const firstMs = skipAhead(recur, start.wallMs, fromMs);
-  const bounded = recur.clone();
-  bounded.until = timeAt(toMs);
-  const iterator = bounded.iterator(timeAt(firstMs));
+  if (latestByCount(recur, start.wallMs) < fromMs) return [];
+
+  // The count is kept here, so that a date which does not belong uses none of it up.
+  const bounded = Object.assign(recur.clone(), { until: timeAt(toMs), count: null });
+  const first = timeAt(skipAhead(recur, start.wallMs, fromMs));
+  const iterator = bounded.iterator(first);
 
   // Its search for the next date has no limit of its own, but asks this at every step.
   const matches = iterator.check_contracting_rules.bind(iterator);
@@ -64,17 +67,26 @@ export function repeats(
   iterator.check_contracting_rules = () => {
     if (++steps > STEPS_PER_RULE) throw new CalendarError('endless_rule', title);
     if (--budget.steps < 0) throw new CalendarError('too_many_events');
-    return (
-      wallOf(iterator.last) > toMs || (matches() && !isRolledOver(recur, start, iterator.last))
-    );
+    return wallOf(iterator.last) > toMs || matches();
   };
 
   const found: number[] = [];
-  for (let time = iterator.next(); time; time = iterator.next()) {
-    const wallMs = wallOf(time);
-    if (wallMs >= fromMs && !isRolledOver(recur, start, time)) found.push(wallMs);
+  let left = recur.count ?? Infinity;
+  for (let time = iterator.next(); time && left > 0; time = iterator.next()) {
+    if (!belongsToRule(recur, first, time)) continue;
+    left--;
+    if (wallOf(time) >= fromMs) found.push(wallOf(time));
   }
   return found;
+}
+
+/** A time by which a rule's COUNT has surely run out, where that is plain without walking through it. */
+function latestByCount({ freq, interval, count, parts }: ICAL.Recur, startMs: number): number {
+  const matchesEveryPeriod = Object.keys(parts).every(
+    (part) => freq === 'WEEKLY' && part === 'BYDAY',
+  );
+  const periodMs = (PERIOD_MS[freq] ?? Infinity) * interval;
+  return count && matchesEveryPeriod ? startMs + (count + 1) * periodMs : Infinity;
 }
 
 /** A daily event from ten years ago need not be walked through. One with a COUNT must be. */
@@ -89,13 +101,6 @@ function namesNoDate({ parts: { BYMONTH, BYMONTHDAY } }: ICAL.Recur): boolean {
   return BYMONTH.every((month) =>
     BYMONTHDAY.every((day) => Math.abs(day) > MONTH_LENGTHS[month - 1]!),
   );
-}
-
-/** ical.js turns a yearly 29 February into 1 March, where RFC 5545 skips that year. */
-function isRolledOver({ freq, parts }: ICAL.Recur, start: Stamp, time: ICAL.Time): boolean {
-  if (freq !== 'YEARLY' || parts.BYDAY || parts.BYYEARDAY) return false;
-  const days = parts.BYMONTHDAY ?? [new Date(start.wallMs).getUTCDate()];
-  return days.every((day) => day > 0 && day !== time.day);
 }
 
 function timeAt(wallMs: number): ICAL.Time {

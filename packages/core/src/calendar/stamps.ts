@@ -22,7 +22,8 @@ const STAMP = /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d):?(\d\d)?(?:\.\d+)?)?(Z
 
 /** The value's own shape decides whether it is a date: exporters omit or misuse `VALUE=DATE`. */
 export function parseStamp(value: string, zone: Zone): Stamp {
-  const [, year, month, day, hour, minute = 0, second = 0, utc] = STAMP.exec(value.trim()) ?? [];
+  const [, year, month, day, hour, minute = 0, second = 0, utc] =
+    STAMP.exec(value.replace(/\s/g, '')) ?? [];
   const dateMs = Date.UTC(Number(year), Number(month) - 1, Number(day));
   const clockMs = ((Number(hour ?? 0) * 60 + Number(minute)) * 60 + Number(second)) * 1000;
   if (!isDay(`${year}-${month}-${day}`) || clockMs > MS_PER_DAY) {

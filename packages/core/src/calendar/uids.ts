@@ -1,3 +1,4 @@
+import { rawValueOf } from './properties.ts';
 import type { RawEvent } from './scan.ts';
 
 /** The events under one UID: usually one series, and the changes to single instances of it. */
@@ -6,21 +7,16 @@ interface EventGroup {
   changes: RawEvent[];
 }
 
-function valueOf({ lines }: RawEvent, name: string): string {
-  const line = lines.get(name)?.[0] ?? '';
-  return line.slice(line.indexOf(':') + 1).trim();
-}
-
-const revisionOf = (event: RawEvent) => Number(valueOf(event, 'SEQUENCE')) || 0;
+const revisionOf = (event: RawEvent) => Number(rawValueOf(event, 'SEQUENCE')) || 0;
 
 /** Leaves out earlier revisions of a series, and puts changes in the order of their revisions. */
 export function groupByUid(events: readonly RawEvent[]): EventGroup[] {
   const groups = new Map<string | RawEvent, EventGroup>();
   for (const event of events) {
-    const uid = valueOf(event, 'UID') || event;
+    const uid = rawValueOf(event, 'UID') || event;
     const group = groups.get(uid) ?? { series: [], changes: [] };
     groups.set(uid, group);
-    if (valueOf(event, 'RECURRENCE-ID')) {
+    if (rawValueOf(event, 'RECURRENCE-ID')) {
       group.changes.push(event);
       continue;
     }

@@ -47,6 +47,7 @@ export function createDateFormat(locale: string, thisYear: string): DateFormat {
 
   const sample = format(SAMPLE_DAY, { day: 'numeric', month: 'short' });
   const dayComesFirst = sample.startsWith('12');
+  const dayHasDot = sample.startsWith('12.');
   // Some locales shorten a month to its number, which readers elsewhere would take for the day.
   const month = /\d[./-]\d/.test(sample) ? 'long' : 'short';
 
@@ -60,7 +61,10 @@ export function createDateFormat(locale: string, thisYear: string): DateFormat {
     const withoutMonth: Options = { ...weekday, day: 'numeric' };
     const withMonth: Options = { ...withoutMonth, month };
     if (start.slice(0, 7) === end.slice(0, 7)) {
-      if (dayComesFirst) return `${format(start, withoutMonth)} – ${dated(end, weekday)}`;
+      if (dayComesFirst) {
+        const from = format(start, withoutMonth).replace(/\.?$/, dayHasDot ? '.' : '$&');
+        return `${from} – ${dated(end, weekday)}`;
+      }
       if (!weekday.weekday && end.startsWith(thisYear)) {
         return `${format(start, withMonth)} – ${format(end, withoutMonth)}`;
       }

@@ -2,35 +2,30 @@ import { useMemo, useState, type ComponentProps } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { usePreferences } from '../../../state/usePreferences';
 import { WeekdayHeader } from '../../../trip/month-grid/WeekdayHeader';
+import { useTextScale } from '../../../ui/useTextScale';
 import { metricsFor } from './layout';
 import { MonthList } from './MonthList';
 
-/** The height of the weekday letters at the normal text size. */
-const HEADER_LINE = 19;
-
 type Props = Omit<ComponentProps<typeof MonthList>, 'metrics' | 'height'>;
 
-/** Measures its room and the user's text size, from which the months work out all their sizes. */
+/** Measures its room, from which the months work out all their sizes. */
 export function CalendarGrid(props: Props) {
   const { weekStart } = usePreferences();
+  const textScale = useTextScale();
   const [room, setRoom] = useState({ width: 0, height: 0 });
-  const [textScale, setTextScale] = useState(1);
   const metrics = useMemo(() => metricsFor(room.width, textScale), [room.width, textScale]);
 
   // A screen that is covered by another measures zero, which must not empty the calendar.
-  function onRoom({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (layout.width > 0) setRoom(layout);
-  }
-  function onHeader({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (layout.height > 0) setTextScale(layout.height / HEADER_LINE);
   }
 
   return (
     <>
-      <View onLayout={onHeader} style={{ paddingHorizontal: metrics.margin }}>
+      <View style={{ paddingHorizontal: metrics.margin }}>
         <WeekdayHeader weekStart={weekStart} />
       </View>
-      <View onLayout={onRoom} style={styles.room}>
+      <View onLayout={onLayout} style={styles.room}>
         {room.width > 0 && <MonthList {...props} metrics={metrics} height={room.height} />}
       </View>
     </>
