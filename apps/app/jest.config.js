@@ -36,7 +36,7 @@ const project = (platform) => ({
   preset: '@react-native/jest-preset',
   rootDir: __dirname,
   roots: ['<rootDir>/jest'],
-  testRegex: `\\.test(\\.${platform})?\\.js$`,
+  testRegex: `\\.test(\\.${platform})?\\.(js|tsx)$`,
   haste: { ...preset.haste, defaultPlatform: platform },
   cacheDirectory: '<rootDir>/../../.cache/jest',
   // Babel would not look for the app's configuration from the workspace's root.
