@@ -29,6 +29,7 @@ describe('one event', () => {
     ['24 hours across a clock change', 'DTSTART:20270328T000000|DURATION:PT24H', '03-28..03-29'],
     ['a start long before', 'DTSTART:20250601|DTEND:20270303', '06-01..03-02'],
     ['an end just before', 'DTSTART:20270220|DTEND:20270301', ''],
+    ['Exchange’s name for UTC', 'DTSTART;TZID="tzone://Microsoft/Utc":20270305T233000', '03-06'],
     [
       'a flight between zones',
       'DTSTART;TZID=America/New_York:20270305T170000|DTEND;TZID=Asia/Tokyo:20270306T210000',

@@ -56,7 +56,7 @@ test('an event that cannot be read is reported, and costs no other', () => {
     calendarText([
       ['SUMMARY:No such day', 'DTSTART:20270230'],
       ['SUMMARY:No start'],
-      ['SUMMARY:Odd rule', 'DTSTART:20270301', 'RRULE:FREQ=FORTNIGHTLY'],
+      ['SUMMARY:Odd rule', 'DTSTART:20270301', 'RRULE:FREQ=WEEKLY;UNTL=20270310'],
       ['SUMMARY:Elsewhere', 'DTSTART;TZID=Moon base:20270401T120000'],
       SKIING,
     ]),

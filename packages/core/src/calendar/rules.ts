@@ -19,6 +19,10 @@ export interface Budget {
 /** More than an hourly event needs for a year. */
 const STEPS_PER_RULE = 20_000;
 const LONGEST_INTERVAL = 1000;
+const UNDERSTOOD_PART =
+  /^(?:$|X-|RSCALE=GREGORIAN|(?:FREQ|INTERVAL|COUNT|UNTIL|WKST|BY(?:SECOND|MINUTE|HOUR|DAY|MONTHDAY|YEARDAY|MONTH|SETPOS))=)/;
+/** The 20th Monday of the year, which ical.js takes for every Monday. */
+const MISREAD_PART = /\d\d(?:MO|TU|WE|TH|FR|SA|SU)/;
 const MONTH_LENGTHS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 const PERIOD_MS: Record<string, number> = {
   SECONDLY: 1000,
@@ -34,8 +38,8 @@ export function parseRule(value: string, zone: Zone): Rule {
   const known = parts.filter((part) => /^(FREQ|INTERVAL|COUNT|WKST|BY[A-Z]+)=[^=]/.test(part));
   const recur = ICAL.Recur.fromString(known.join(';'));
   if (!recur.freq || recur.interval > LONGEST_INTERVAL) throw new RangeError(`${value} is no rule`);
-  // ical.js gives wrong dates for these, and wrong dates are worse than an event reported as unread.
-  if (/BYWEEKNO|\d\d(MO|TU|WE|TH|FR|SA|SU)/.test(known.join())) {
+  // Wrong dates are worse than an event that is reported as unread.
+  if (parts.some((part) => !UNDERSTOOD_PART.test(part) || MISREAD_PART.test(part))) {
     throw new RangeError(`${value} is not supported`);
   }
   if (recur.count !== null && recur.count < 1) recur.count = null;

@@ -21,7 +21,7 @@ export function createZoneFinder(definitions: readonly string[][]): (tzid: strin
     return (
       firstKnown([threePartPath, path]) ??
       definedZone(defined.get(name.toLowerCase())) ??
-      firstKnown([...findIana(name), name]) ??
+      firstKnown([...findIana(name), name.replace('tzone://Microsoft/', '')]) ??
       describedZone(name)
     );
   }
