@@ -17,7 +17,7 @@ export function factLine(...facts: (string | false | null | undefined)[]): strin
   return facts.filter(Boolean).join(' · ');
 }
 
-export function notAnswered(count: number): string | null {
+function notAnswered(count: number): string | null {
   return count > 0 ? plural(count, { one: '# not answered', other: '# not answered' }) : null;
 }
 
@@ -32,14 +32,25 @@ export function daysOff(span: Span, holidays: HolidayNames | null): string | nul
   });
 }
 
-/** "1 maybe · 2 not answered · without Ben" */
-export function caveats({ maybeCount, silentCount, members }: Turnout): string {
-  const names = listMembers(members.unavailable);
+/** "1 maybe · 2 not answered" */
+export function doubts({ maybeCount, silentCount }: Turnout): string {
   return factLine(
     plural(maybeCount, { 0: 'No maybes', one: '# maybe', other: '# maybes' }),
     notAnswered(silentCount),
-    names && t`without ${names}`,
   );
+}
+
+/** With more away than this, one day would not change much. */
+const MOST_AWAY_FOR_A_NEAR_MISS = 4;
+
+/** "Without Ben and Emi · Ben misses only Friday", or null when everyone can go. */
+export function absences(snapshot: Snapshot, turnout: Turnout, format: DateFormat): string | null {
+  const away = turnout.members.unavailable;
+  if (away.length === 0) return null;
+  const names = listMembers(away);
+  const miss =
+    away.length <= MOST_AWAY_FOR_A_NEAR_MISS ? nearMiss(snapshot, turnout, format) : null;
+  return factLine(miss?.memberCount !== away.length && t`Without ${names}`, miss?.text);
 }
 
 /** Why a span does not qualify, or null if it does. */
@@ -56,14 +67,16 @@ export function shortfall(turnout: Turnout, minHeadcount: number): string | null
 }
 
 /** "Ben and Emi miss only Friday", for the day that alone keeps the most members away. */
-export function nearMiss(snapshot: Snapshot, span: Span, format: DateFormat): string | null {
+function nearMiss(snapshot: Snapshot, span: Span, format: DateFormat) {
   const [miss] = oneDayMisses(snapshot, span).sort((a, b) => b.userIds.length - a.userIds.length);
   if (!miss) return null;
   const names = listMembers(snapshot.members.filter(({ userId }) => miss.userIds.includes(userId)));
   // A span of over a week has some weekdays twice.
   const day = spanLength(span) > 7 ? format.longDay(miss.day) : format.weekday(weekdayOf(miss.day));
-  return plural(miss.userIds.length, {
+  const memberCount = miss.userIds.length;
+  const text = plural(memberCount, {
     one: `${names} misses only ${day}`,
     other: `${names} miss only ${day}`,
   });
+  return { text, memberCount };
 }

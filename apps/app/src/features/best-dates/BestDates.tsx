@@ -96,7 +96,11 @@ const SpanList = memo(function SpanList({
       estimatedListSize={{ width, height }}
       alwaysRender={showsAll ? undefined : WHOLE_SHORTLIST}
       style={styles.list}
-      contentContainerStyle={{ paddingHorizontal: space.l, paddingBottom: space.l + bottom }}
+      contentContainerStyle={{
+        paddingLeft: space.l,
+        paddingRight: space.l,
+        paddingBottom: space.l + bottom,
+      }}
       ListHeaderComponent={
         <Stack style={styles.header}>
           <WaitingCard snapshot={snapshot} onNudge={onNudge} />

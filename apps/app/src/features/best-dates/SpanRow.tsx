@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useDateFormat } from '../../trip/dates/useDateFormat';
 import type { HolidayNames } from '../../trip/dates/useHolidays';
 import { turnoutOf } from '../../trip/turnout';
-import { caveats, daysOff, factLine, nearMiss, shortfall } from '../../trip/turnout-words';
+import { absences, daysOff, doubts, factLine, shortfall } from '../../trip/turnout-words';
 import { TurnoutStrip } from '../../trip/TurnoutStrip';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
@@ -33,7 +33,7 @@ export function SpanRow({ snapshot, span, isBest, holidays, width, onPress }: Pr
   const { availableCount, peopleCount, qualifies, heartedBy } = turnout;
   const tone = qualifies ? 'text' : 'secondary';
   const isConfirmed = span.start === confirmedStart && span.end === confirmedEnd;
-  const miss = nearMiss(snapshot, span, format);
+  const missing = absences(snapshot, turnout, format);
   const reason = shortfall(turnout, minHeadcount);
 
   return (
@@ -55,22 +55,21 @@ export function SpanRow({ snapshot, span, isBest, holidays, width, onPress }: Pr
       </Inline>
       <TurnoutStrip turnout={turnout} width={width - 2 * (space.l + 1)} />
       <Inline wrap spread style={styles.foot}>
-        <Stack style={styles.facts}>
-          <Text variant="small" tone="secondary">
-            {factLine(caveats(turnout), daysOff(span, holidays))}
-          </Text>
-          {miss && (
-            <Text variant="small" tone={tone}>
-              {miss}
-            </Text>
-          )}
-        </Stack>
+        <Text variant="small" tone="secondary" style={styles.facts}>
+          {factLine(doubts(turnout), daysOff(span, holidays))}
+        </Text>
         {reason ? (
           <Badge kind="muted" label={reason} />
-        ) : isConfirmed ? (
-          <Badge kind="solid" label={t`Chosen`} />
         ) : (
-          <Badge label={t`Meets headcount`} />
+          <Badge
+            kind={isConfirmed ? 'solid' : 'soft'}
+            label={isConfirmed ? t`Chosen` : t`Meets headcount`}
+          />
+        )}
+        {missing && (
+          <Text variant="small" tone={tone} style={styles.missing}>
+            {missing}
+          </Text>
         )}
       </Inline>
     </Card>
@@ -90,6 +89,7 @@ function Hearts({ count }: { count: number }) {
 
 const styles = StyleSheet.create({
   card: { gap: 10, marginBottom: 10 },
-  foot: { alignItems: 'flex-start', rowGap: 6 },
-  facts: { flexGrow: 1, flexShrink: 1, flexBasis: typefaces.scaled(170), gap: 2, paddingTop: 2 },
+  foot: { rowGap: space.xs },
+  facts: { flexGrow: 1, flexShrink: 1, flexBasis: typefaces.scaled(150) },
+  missing: { width: '100%' },
 });

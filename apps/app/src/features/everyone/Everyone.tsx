@@ -1,18 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import { confirmedSpanOf, type Day, type Span } from '@tripspan/core';
-import Download from 'lucide-react-native/icons/download';
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDateFormat } from '../../trip/dates/useDateFormat';
 import { Legend } from '../../trip/Legend';
 import { turnoutOf } from '../../trip/turnout';
-import { caveats, factLine, nearMiss, notAnswered } from '../../trip/turnout-words';
-import { useCsvExport } from '../../trip/useCsvExport';
+import { absences, doubts, factLine } from '../../trip/turnout-words';
 import { useRanking, type Ranking } from '../../trip/useRanking';
 import { Button } from '../../ui/Button';
 import { Footer } from '../../ui/Footer';
-import { IconButton } from '../../ui/IconButton';
-import { Inline, Stack } from '../../ui/Stack';
+import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { typefaces } from '../../ui/typefaces';
@@ -35,9 +32,7 @@ const Overview = memo(function Overview({
   width,
   onOpenSpan,
 }: Props & { ranking: Ranking }) {
-  const { t } = useLingui();
   const { snapshot, ranked } = ranking;
-  const csv = useCsvExport(snapshot.group);
   const [pickedDay, setPickedDay] = useState<Day>();
   const [openId, setOpenId] = useState<string>();
   const openMember = snapshot.members.find(({ userId }) => userId === openId);
@@ -50,15 +45,7 @@ const Overview = memo(function Overview({
     <>
       <Stack grow style={styles.body}>
         <Grid {...{ snapshot, picked, width }} onPick={setPickedDay} onOpenMember={setOpenId} />
-        <Inline spread style={styles.key}>
-          <Legend silent />
-          <IconButton
-            label={t`Export as CSV`}
-            icon={Download}
-            tone="secondary"
-            onPress={() => csv.run()}
-          />
-        </Inline>
+        <Legend silent style={styles.key} />
       </Stack>
       {picked && <PickedSpan ranking={ranking} span={picked} onReview={onOpenSpan} />}
       {openMember && (
@@ -82,8 +69,7 @@ function PickedSpan({ ranking: { snapshot }, span: { start, end }, onReview }: P
   const { t } = useLingui();
   const format = useDateFormat();
   const turnout = turnoutOf(snapshot, { start, end });
-  const { availableCount, peopleCount, silentCount } = turnout;
-  const miss = nearMiss(snapshot, turnout, format);
+  const { availableCount, peopleCount } = turnout;
   return (
     <Footer>
       <Stack role="status" style={styles.words}>
@@ -91,7 +77,7 @@ function PickedSpan({ ranking: { snapshot }, span: { start, end }, onReview }: P
           {factLine(format.spanWithWeekdays(turnout), `${availableCount}/${peopleCount}`)}
         </Text>
         <Text variant="small" tone="secondary" numberOfLines={2}>
-          {miss ? factLine(miss, notAnswered(silentCount)) : caveats(turnout)}
+          {factLine(absences(snapshot, turnout, format), doubts(turnout))}
         </Text>
       </Stack>
       <Button label={t`Review`} onPress={() => onReview({ start, end })} />
@@ -101,6 +87,6 @@ function PickedSpan({ ranking: { snapshot }, span: { start, end }, onReview }: P
 
 const styles = StyleSheet.create({
   body: { minHeight: 0 },
-  key: { paddingLeft: space.l, paddingRight: space.s },
+  key: { flexShrink: 0, paddingHorizontal: space.l, paddingVertical: space.s },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: typefaces.scaled(140) },
 });

@@ -87,7 +87,7 @@ export function Grid({ snapshot, picked, width, onPick, onOpenMember }: Props) {
 
   return (
     <>
-      <MonthBar {...monthBar} />
+      <MonthBar group={group} {...monthBar} />
       <View
         {...keyProps}
         role="group"

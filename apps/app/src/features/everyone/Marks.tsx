@@ -1,5 +1,5 @@
 import type { CompactMember, Day } from '@tripspan/core';
-import { useRef, useState, type Ref, type ComponentRef } from 'react';
+import { startTransition, useRef, useState, type Ref, type ComponentRef } from 'react';
 import { ScrollView, View, type GestureResponderEvent } from 'react-native';
 import { makeStyles } from '../../ui/theme';
 import { BLOCK_COLUMNS, BLOCK_ROWS, blocksAround, type GridMetrics } from './grid-metrics';
@@ -57,7 +57,7 @@ export function Marks({
       scrollEventThrottle={1}
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
       onScroll={({ nativeEvent: { contentOffset } }) => {
-        setFirstBlock(Math.floor(contentOffset.y / blockHeight));
+        startTransition(() => setFirstBlock(Math.floor(contentOffset.y / blockHeight)));
         onScroll(contentOffset.y);
       }}
       style={styles.scroller}
@@ -94,7 +94,8 @@ const useStyles = makeStyles((colors) => ({
     top: 0,
     bottom: 0,
     borderRadius: 9,
-    backgroundColor: colors.hover,
+    borderWidth: 1,
+    borderColor: colors.accent,
     pointerEvents: 'none',
   },
 }));

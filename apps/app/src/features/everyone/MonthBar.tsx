@@ -1,15 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Day } from '@tripspan/core';
+import type { Day, Group } from '@tripspan/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Download from 'lucide-react-native/icons/download';
 import { StyleSheet } from 'react-native';
 import { useDateFormat } from '../../trip/dates/useDateFormat';
+import { useCsvExport } from '../../trip/useCsvExport';
 import { IconButton } from '../../ui/IconButton';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 
 interface Props {
+  group: Group;
   month: Day;
   atStart: boolean;
   atEnd: boolean;
@@ -17,16 +20,23 @@ interface Props {
   onNext: () => void;
 }
 
-export function MonthBar({ month, atStart, atEnd, onPrevious, onNext }: Props) {
+export function MonthBar({ group, month, atStart, atEnd, onPrevious, onNext }: Props) {
   const { t } = useLingui();
   const format = useDateFormat();
+  const csv = useCsvExport(group);
   return (
-    <Inline style={styles.bar}>
+    <Inline gap="xs" style={styles.bar}>
       <Stack grow>
         <Text level={2} variant="heading" aria-live="polite">
           {format.monthAndYear(month)}
         </Text>
       </Stack>
+      <IconButton
+        label={t`Export as CSV`}
+        icon={Download}
+        tone="secondary"
+        onPress={() => csv.run()}
+      />
       {!(atStart && atEnd) && (
         <>
           <IconButton

@@ -6,7 +6,7 @@ import {
   type Day,
   type Span,
 } from '@tripspan/core';
-import { useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
+import { startTransition, useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { monthOf } from '../../trip/month-grid/months';
 import { space } from '../../ui/tokens';
@@ -47,9 +47,11 @@ export function useDayScroll({ window, opening, columnWidth, viewport }: Options
   const scrollTo = (day: Day) => scroller.current?.scrollTo({ x: xOf(day), animated: false });
 
   function onScroll(to: number) {
-    x.current = to;
     const next = placeAt(to);
-    if (JSON.stringify(next) !== JSON.stringify(place)) setPlace(next);
+    const changed = JSON.stringify(next) !== JSON.stringify(placeAt(x.current));
+    x.current = to;
+    // Blocks are drawn ahead of the viewport, so they can be built between frames.
+    if (changed) startTransition(() => setPlace(next));
   }
 
   // Browsers have no initial offset.

@@ -1,4 +1,4 @@
-import { useId, useLayoutEffect, useRef, useState } from 'react';
+import { useId, useLayoutEffect, useState } from 'react';
 
 /** The keyboard's place: a day of the top row while `row` is null, else a member. */
 interface GridFocus {
@@ -30,12 +30,11 @@ export function useGridFocus(initialColumn: number, columns: number, rows: numbe
   });
   const focus = inGrid(moved ?? { column: initialColumn, row: null });
 
-  // Only a key moves the focus: this also runs when the grid's tab comes back into view.
-  const wanted = useRef<string>(null);
   useLayoutEffect(() => {
-    if (wanted.current) document.getElementById(wanted.current)?.focus();
-    wanted.current = null;
-  }, [moved]);
+    if (!moved) return;
+    const id = moved.row === null ? dayId(gridId, moved.column) : memberId(gridId, moved.row);
+    document.getElementById(id)?.focus();
+  }, [gridId, moved]);
 
   function onKeyDown(event: KeyboardEvent) {
     const [, kind, index] = /(day|member)-(\d+)$/.exec((event.target as Element).id) ?? [];
@@ -45,9 +44,7 @@ export function useGridFocus(initialColumn: number, columns: number, rows: numbe
     const to = focusAfterKey(from, event.key);
     if (!to) return;
     event.preventDefault();
-    const { column, row } = inGrid(to);
-    wanted.current = row === null ? dayId(gridId, column) : memberId(gridId, row);
-    setMoved({ column, row });
+    setMoved(inGrid(to));
   }
 
   const keyProps: object = { onKeyDown };

@@ -52,7 +52,7 @@ export function GroupHeader({ groupId, onBack, onInvite, onMenu }: Props) {
       <Inline style={styles.summary}>
         <StatusBadge status={status} />
         <Stack grow>
-          <Text variant="small" tone="secondary">
+          <Text variant="caption" tone="secondary">
             {factLine(
               plural(tripLength, { one: '# day', other: '# days' }),
               t`at least ${minHeadcount}`,

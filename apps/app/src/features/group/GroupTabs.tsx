@@ -1,11 +1,13 @@
-import { Activity, useId, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useDeferredValue, useId, type ReactNode } from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { TabView } from 'react-native-tab-view';
+import { TabInViewContext } from '../../trip/tab-in-view';
 import { makeStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { useIsWide } from '../../ui/useIsWide';
 import { PaneTitle, TabBar } from './TabBar';
 import type { Tab } from './tabs';
+import { useReadyTabs } from './useReadyTabs';
 
 interface Props {
   current: Tab;
@@ -13,6 +15,7 @@ interface Props {
   renderTab: (tab: Tab, width: number) => ReactNode;
 }
 
+const CALENDAR_WIDTH = 440;
 const ALL_TABS = ['calendar', 'best', 'everyone'] as const;
 const BESIDE_CALENDAR = ['best', 'everyone'] as const;
 
@@ -46,11 +49,11 @@ interface TabsProps extends Props {
 }
 
 function Tabs({ tabs, current, width, onChange, renderTab }: TabsProps) {
-  const styles = useStyles();
   const idPrefix = useId();
+  const readyCount = useReadyTabs(tabs.length);
   return (
     <TabView
-      lazy
+      lazy={({ route }) => tabs.indexOf(route.key) >= readyCount}
       // A sideways drag paints days on one tab and scrolls them on another.
       swipeEnabled={false}
       animationEnabled={false}
@@ -59,18 +62,35 @@ function Tabs({ tabs, current, width, onChange, renderTab }: TabsProps) {
       onIndexChange={(index) => onChange(tabs[index]!)}
       renderTabBar={() => <TabBar {...{ idPrefix, tabs, current, onChange }} />}
       renderScene={({ route: { key }, layout }) => (
-        // A hidden tab keeps its state, but has no subscriptions and nothing to focus or read out.
-        <Activity mode={key === current ? 'visible' : 'hidden'}>
-          <View role="tabpanel" aria-labelledby={idPrefix + key} style={styles.fill}>
-            {layout.width > 0 && renderTab(key, layout.width)}
-          </View>
-        </Activity>
+        <Panel tabId={idPrefix + key} isInView={key === current}>
+          {layout.width > 0 && renderTab(key, layout.width)}
+        </Panel>
       )}
     />
   );
 }
 
-const CALENDAR_WIDTH = 440;
+// Unlike `display: none` this keeps the layout. On phones the pager itself holds focus off a page.
+const OUT_OF_REACH: object | undefined = Platform.select({ web: { visibility: 'hidden' } });
+
+function Panel({
+  tabId,
+  isInView,
+  children,
+}: {
+  tabId: string;
+  isInView: boolean;
+  children: ReactNode;
+}) {
+  const styles = useStyles();
+  // A tab that mounts while hidden renders in the background, where a tap can interrupt it.
+  const hasContent = useDeferredValue(true, isInView) || isInView;
+  return (
+    <View role="tabpanel" aria-labelledby={tabId} style={[styles.fill, !isInView && OUT_OF_REACH]}>
+      <TabInViewContext value={isInView}>{hasContent && children}</TabInViewContext>
+    </View>
+  );
+}
 
 const useStyles = makeStyles((colors) => ({
   fill: { flex: 1 },

@@ -40,7 +40,6 @@ export function TabBar({ idPrefix, tabs, current, onChange }: Props) {
           tabIndex={tab === current ? 0 : -1}
           onPress={() => onChange(tab)}
           style={styles.tab}
-          hoverStyle={styles.hover}
         >
           <Text variant="smallStrong" tone={tab === current ? 'accent' : 'secondary'} centered>
             {t(TAB_NAMES[tab])}
@@ -78,7 +77,6 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.xs,
     outlineOffset: -4,
   },
-  hover: { backgroundColor: colors.hover },
   indicator: {
     position: 'absolute',
     left: space.l,
