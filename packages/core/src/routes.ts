@@ -70,22 +70,26 @@ interface Shape {
   answer: unknown;
 }
 
-interface Route<Path extends string, Types extends Shape> {
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+/** `optional`: the route is open, and a guest's sign-in changes what it does. */
+type Access = 'open' | 'optional' | 'user';
+
+interface Route<Path extends string, Who extends Access, Types extends Shape> {
+  method: Method;
   path: Path;
-  /** `optional`: the route is open, and a guest's sign-in changes what it does. */
-  access: 'open' | 'optional' | 'user';
+  access: Who;
   /** Carries types only. */
   types?: Types;
 }
 
 const route =
-  <Path extends string>(
-    method: Route<Path, Shape>['method'],
-    path: Path,
-    access: Route<Path, Shape>['access'] = 'user',
-  ) =>
-  <Types extends Shape>(): Route<Path, Types> => ({ method, path, access });
+  <Path extends string, Who extends Access = 'user'>(method: Method, path: Path, access?: Who) =>
+  <Types extends Shape>(): Route<Path, Who, Types> => ({
+    method,
+    path,
+    access: (access ?? 'user') as Who,
+  });
 
 /** The whole API. It types the server's handlers and the client's calls, and yields OpenAPI. */
 // prettier-ignore

@@ -1,0 +1,12 @@
+// Sockets, PostgreSQL's classes 08 (connection), 53 (resources) and 57 (shutdown), and SQLite's storage.
+const OUTAGE_CODE =
+  /^(ECONNRE|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|53|57P|SQLITE_(FULL|IOERR|BUSY|CANTOPEN))/;
+// node-postgres gives these no code.
+const OUTAGE_MESSAGE =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+
+/** Whether the database is down or out of room, as opposed to having been asked something wrong. */
+export function isOutage(error: unknown): boolean {
+  const { code = '', message = '' } = error as Partial<NodeJS.ErrnoException>;
+  return OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message);
+}

@@ -1,0 +1,56 @@
+import { closeSync, openSync } from 'node:fs';
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type SqliteDatabase,
+  type TransactionSettings,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Database } from './tables/index.ts';
+
+class Driver extends SqliteDriver {
+  // A writer takes its lock at the start, where it can wait for another process instead of failing.
+  override async beginTransaction(
+    connection: DatabaseConnection,
+    settings?: TransactionSettings,
+  ): Promise<void> {
+    await connection.executeQuery(
+      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    );
+  }
+}
+
+/** Preparing a statement costs more than running it. */
+function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    maxSize: 200_000,
+    sizeCalculation: (_statement, sql) => sql.length,
+    memoMethod: (sql) => sqlite.prepare(sql),
+  });
+  return {
+    // On a full disk SQLite has rolled back by itself, and a second rollback would hide the cause.
+    prepare: (sql) =>
+      statements.memo(sql === 'rollback' && !sqlite.inTransaction ? 'select 1' : sql),
+    close: () => void sqlite.close(),
+  };
+}
+
+export function openSqlite(path: string): Database {
+  // SQLite gives its journal files the mode of this one.
+  if (path !== ':memory:') closeSync(openSync(path, 'a', 0o600));
+  const sqlite = new Sqlite(path);
+  sqlite.pragma('journal_mode = WAL');
+  // A reopened WAL database would fall back to NORMAL, which can lose the last commits.
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('secure_delete = FAST');
+
+  const config = { database: withStatementCache(sqlite) };
+  const dialect = new SqliteDialect(config);
+  dialect.createDriver = () => new Driver(config);
+  return new Kysely({ dialect });
+}
