@@ -90,6 +90,6 @@ function Hearts({ count }: { count: number }) {
 const styles = StyleSheet.create({
   card: { gap: 10, marginBottom: 10 },
   foot: { rowGap: space.xs },
-  facts: { flexGrow: 1, flexShrink: 1, flexBasis: typefaces.scaled(150) },
+  facts: { flexGrow: 1, flexShrink: 1, flexBasis: typefaces.scaled(110) },
   missing: { width: '100%' },
 });

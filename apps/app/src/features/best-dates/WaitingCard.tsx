@@ -13,11 +13,13 @@ import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { typefaces } from '../../ui/typefaces';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 
 /** Whom the group is waiting for, and until when. */
 export function WaitingCard({ snapshot, onNudge }: { snapshot: Snapshot; onNudge: () => void }) {
   const { t } = useLingui();
   const format = useDateFormat();
+  const isNarrow = useIsNarrow();
   const today = useToday();
   const { me, isOwner } = useMembership(snapshot);
   const { status, expectedNames, answerBy } = snapshot.group;
@@ -45,11 +47,15 @@ export function WaitingCard({ snapshot, onNudge }: { snapshot: Snapshot; onNudge
 
   return (
     <Card style={styles.card}>
-      <Inline gap="xs">
-        {(awaited.length > 0 ? awaited.slice(0, 2) : [me?.displayName ?? '']).map((name, index) => (
-          <Avatar key={index} dashed size={30} initial={initialOf(name)} />
-        ))}
-      </Inline>
+      {!isNarrow && (
+        <Inline gap="xs">
+          {(awaited.length > 0 ? awaited.slice(0, 2) : [me?.displayName ?? '']).map(
+            (name, index) => (
+              <Avatar key={index} dashed size={30} initial={initialOf(name)} />
+            ),
+          )}
+        </Inline>
+      )}
       <Stack style={styles.words}>
         <Text variant="small" tone="secondary">
           {sentences.filter(Boolean).join(' ')}

@@ -38,27 +38,34 @@ export const DayHeading = memo(function DayHeading(props: Props) {
   return (
     <Touchable
       id={id}
-      aria-label={plural(freeCount, { one: `${date}, # free`, other: `${date}, # free` })}
       tabIndex={isTabStop ? 0 : -1}
       onPress={() => onPress(day)}
       style={[styles.day, { left: column * metrics.columnWidth, width: metrics.columnWidth }]}
       hoverStyle={styles.hover}
     >
-      {dayOfMonth(day) === 1 && column > 0 && <View style={styles.monthEdge} />}
-      <Text
-        variant={weekday >= SATURDAY ? 'captionStrong' : 'caption'}
-        tone={weekday >= SATURDAY ? 'text' : 'secondary'}
-        centered
-        style={{ height: metrics.datesHeight }}
-      >
-        {`${format.weekday(weekday, 'narrow')}\n${dayOfMonth(day)}`}
-      </Text>
       <View
-        style={[styles.count, { height: metrics.countHeight, backgroundColor: colors.count[step] }]}
+        role="img"
+        aria-label={plural(freeCount, { one: `${date}, # free`, other: `${date}, # free` })}
       >
-        <Text variant="captionStrong" centered style={{ color: colors.onCount[step] }}>
-          {freeCount}
+        {dayOfMonth(day) === 1 && column > 0 && <View style={styles.monthEdge} />}
+        <Text
+          variant={weekday >= SATURDAY ? 'captionStrong' : 'caption'}
+          tone={weekday >= SATURDAY ? 'text' : 'secondary'}
+          centered
+          style={{ height: metrics.datesHeight }}
+        >
+          {`${format.weekday(weekday, 'narrow')}\n${dayOfMonth(day)}`}
         </Text>
+        <View
+          style={[
+            styles.count,
+            { height: metrics.countHeight, backgroundColor: colors.count[step] },
+          ]}
+        >
+          <Text variant="captionStrong" centered style={{ color: colors.onCount[step] }}>
+            {freeCount}
+          </Text>
+        </View>
       </View>
     </Touchable>
   );

@@ -76,7 +76,7 @@ function PickedSpan({ ranking: { snapshot }, span: { start, end }, onReview }: P
         <Text variant="smallStrong">
           {factLine(format.spanWithWeekdays(turnout), `${availableCount}/${peopleCount}`)}
         </Text>
-        <Text variant="small" tone="secondary" numberOfLines={2}>
+        <Text variant="small" tone="secondary">
           {factLine(absences(snapshot, turnout, format), doubts(turnout))}
         </Text>
       </Stack>

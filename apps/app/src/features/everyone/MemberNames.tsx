@@ -28,6 +28,7 @@ export const MemberNames = memo(function MemberNames(props: Props) {
     <LegendList
       ref={ref}
       recycleItems
+      tabIndex={-1}
       data={members}
       extraData={`${focusedRow} ${metrics.rowHeight}`}
       keyExtractor={({ userId }) => userId}

@@ -4,7 +4,6 @@ import { DAY_CHARS, type CompactMember } from '@tripspan/core';
 import { memo } from 'react';
 import { memberTraits } from '../../trip/member-words';
 import { STATUS_NAMES } from '../../trip/status-names';
-import { factLine } from '../../trip/turnout-words';
 import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
 import { space } from '../../ui/tokens';
@@ -24,17 +23,17 @@ export const MemberRow = memo(function MemberRow(props: Props) {
   const { id, member, isMe, isTabStop, height, onPress } = props;
   const { t } = useLingui();
   const styles = useStyles();
-  const { days, answered, partySize, required } = member;
+  const { days, answered } = member;
   const name = isMe ? t`You` : member.displayName;
+  const traits = memberTraits(member);
   const count = (char: string) => days.split(char).length - 1;
   const summary = [
     name,
+    traits,
     plural(count(DAY_CHARS.unavailable), { one: '# day unavailable', other: '# days unavailable' }),
     plural(count(DAY_CHARS.maybe), { one: '# maybe', other: '# maybes' }),
     !answered && t(STATUS_NAMES.silent),
-    memberTraits(member),
   ];
-  const traits = factLine(partySize > 1 && `×${partySize}`, required && t`Must come`);
   return (
     <Touchable
       id={id}

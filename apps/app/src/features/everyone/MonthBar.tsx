@@ -10,6 +10,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
+import { typefaces } from '../../ui/typefaces';
 
 interface Props {
   group: Group;
@@ -25,8 +26,8 @@ export function MonthBar({ group, month, atStart, atEnd, onPrevious, onNext }: P
   const format = useDateFormat();
   const csv = useCsvExport(group);
   return (
-    <Inline gap="xs" style={styles.bar}>
-      <Stack grow>
+    <Inline wrap gap="xs" style={styles.bar}>
+      <Stack style={styles.title}>
         <Text level={2} variant="heading" aria-live="polite">
           {format.monthAndYear(month)}
         </Text>
@@ -60,5 +61,11 @@ export function MonthBar({ group, month, atStart, atEnd, onPrevious, onNext }: P
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 60, paddingHorizontal: space.l, paddingVertical: space.s },
+  bar: {
+    minHeight: 60,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    justifyContent: 'flex-end',
+  },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: typefaces.scaled(130) },
 });

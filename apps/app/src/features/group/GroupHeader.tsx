@@ -16,6 +16,7 @@ import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { space, TOUCH_TARGET } from '../../ui/tokens';
 import { typefaces } from '../../ui/typefaces';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 
 interface Props {
   groupId: string;
@@ -30,6 +31,7 @@ export function GroupHeader({ groupId, onBack, onInvite, onMenu }: Props) {
   const memberCount = useSnapshot(groupId, ({ members }) => members.length) ?? 0;
   const answeredCount =
     useSnapshot(groupId, ({ members }) => members.filter(({ answered }) => answered).length) ?? 0;
+  const isRoomy = !useIsNarrow();
   if (!group) return null;
   const { name, status, tripLength, minHeadcount } = group;
 
@@ -49,17 +51,15 @@ export function GroupHeader({ groupId, onBack, onInvite, onMenu }: Props) {
           <IconButton label={t`Trip menu`} icon={Ellipsis} onPress={onMenu} />
         </Inline>
       </Inline>
-      <Inline style={styles.summary}>
+      <Inline wrap style={[styles.summary, isRoomy && styles.underTitle]}>
         <StatusBadge status={status} />
-        <Stack grow>
-          <Text variant="caption" tone="secondary">
-            {factLine(
-              plural(tripLength, { one: '# day', other: '# days' }),
-              t`at least ${minHeadcount}`,
-              t`${answeredCount} of ${memberCount} answered`,
-            )}
-          </Text>
-        </Stack>
+        <Text variant="caption" tone="secondary" style={styles.facts}>
+          {factLine(
+            plural(tripLength, { one: '# day', other: '# days' }),
+            t`at least ${minHeadcount}`,
+            t`${answeredCount} of ${memberCount} answered`,
+          )}
+        </Text>
       </Inline>
     </Stack>
   );
@@ -88,5 +88,7 @@ const styles = StyleSheet.create({
   title: { gap: 0, flexGrow: 1, flexShrink: 1, flexBasis: typefaces.scaled(130) },
   buttons: { gap: 0 },
   code: { flexDirection: 'row-reverse', gap: 2, paddingRight: 10 },
-  summary: { paddingLeft: TOUCH_TARGET, paddingRight: space.xs },
+  summary: { paddingLeft: space.m, paddingRight: space.xs, rowGap: 2 },
+  underTitle: { paddingLeft: TOUCH_TARGET },
+  facts: { flexGrow: 1, flexShrink: 1, flexBasis: typefaces.scaled(170) },
 });

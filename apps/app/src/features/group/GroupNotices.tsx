@@ -3,7 +3,7 @@ import { confirmedSpanOf, type Span } from '@tripspan/core';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../state/OfflineBanner';
 import { useUser } from '../../state/useClient';
 import { useSnapshot } from '../../state/useGroup';
@@ -22,17 +22,15 @@ interface Props {
 /** What holds on every tab: the confirmed dates, and at most one thing to do. */
 export function GroupNotices({ groupId, onOpenSpan, onReopen, ...actions }: Props) {
   const group = useSnapshot(groupId, ({ group }) => group);
-  // With large text these could otherwise leave no room for the tabs.
-  const maxHeight = useWindowDimensions().height / 3;
   const isConfirmed = group && confirmedSpanOf(group);
   return (
-    <ScrollView style={[styles.notices, { maxHeight }]}>
+    <>
       <OfflineBanner style={styles.notice} />
       {isConfirmed && (
         <ConfirmedDates {...{ groupId, onOpenSpan, onReopen }} style={styles.notice} />
       )}
       <NextStep groupId={groupId} {...actions} />
-    </ScrollView>
+    </>
   );
 }
 
@@ -85,6 +83,5 @@ function NextStep({ groupId, onInvite, onAddSignIn }: Omit<Props, 'onOpenSpan' |
 }
 
 const styles = StyleSheet.create({
-  notices: { flexGrow: 0 },
   notice: { marginTop: space.s, marginHorizontal: space.l },
 });

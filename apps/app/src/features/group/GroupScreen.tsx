@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAction } from '../../state/useAction';
 import { useClient, useClientState, useOnline } from '../../state/useClient';
 import { Button } from '../../ui/Button';
@@ -10,6 +11,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
+import { useTextScale } from '../../ui/useTextScale';
 
 interface Props {
   groupId: string;
@@ -19,15 +21,27 @@ interface Props {
   children: ReactNode;
 }
 
+/** The least room, at the usual text size, in which each tab is usable. */
+const TABS_HEIGHT = 420;
+
 export function GroupScreen({ groupId, onBack, header, children }: Props) {
   const { t } = useLingui();
+  const minHeight = TABS_HEIGHT * useTextScale();
   const isLoaded = useClientState(({ groups }) => Boolean(groups[groupId]?.snapshot));
   const listedName = useClientState(
     ({ list }) => list.groups?.find(({ id }) => id === groupId)?.name,
   );
   return isLoaded ? (
-    <Screen wide scroll={false} header={header}>
-      {children}
+    <Screen wide scroll={false}>
+      {/* With large text or on a phone held sideways, the header scrolls away to make room. */}
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {header}
+        <View style={[styles.tabs, { minHeight }]}>{children}</View>
+      </ScrollView>
     </Screen>
   ) : (
     <Screen wide header={<Header title={listedName ?? t`Trip`} onBack={onBack} />}>
@@ -74,3 +88,9 @@ function MissingGroup({ groupId, onBack }: Pick<Props, 'groupId' | 'onBack'>) {
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  // Its own height counts for nothing, so that the lists inside do their own scrolling.
+  tabs: { flexGrow: 1, height: 0 },
+});

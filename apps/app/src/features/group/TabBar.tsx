@@ -67,10 +67,15 @@ export function PaneTitle({ tab }: { tab: Tab }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  bar: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.line },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     justifyContent: 'center',
     minHeight: 46,
     paddingHorizontal: space.xs,
