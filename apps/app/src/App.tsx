@@ -1,0 +1,48 @@
+import { i18n } from '@lingui/core';
+import { I18nProvider } from '@lingui/react';
+import type { Client } from '@tripspan/client';
+import { useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Navigation } from './navigation/Navigation';
+import { links } from './platform/links';
+import { startApp } from './state/start-app';
+import { ClientContext } from './state/useClient';
+import { usePreferences } from './state/usePreferences';
+import { SchemeContext } from './ui/theme';
+import { ToastHost } from './ui/ToastHost';
+import { Window } from './ui/Window';
+
+export function App() {
+  const started = useStartedApp();
+  const theme = usePreferences(({ theme }) => theme);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <SchemeContext value={theme === 'system' ? systemScheme : theme}>
+      <Window>
+        {started && (
+          <SafeAreaProvider>
+            <I18nProvider i18n={i18n}>
+              <ClientContext value={started.client}>
+                <Navigation initialPath={started.path} />
+                <ToastHost />
+              </ClientContext>
+            </I18nProvider>
+          </SafeAreaProvider>
+        )}
+      </Window>
+    </SchemeContext>
+  );
+}
+
+function useStartedApp() {
+  const [started, setStarted] = useState<{ client: Client; path: string | null }>();
+  useEffect(() => {
+    const starting = startApp();
+    void Promise.all([starting, links.initialPath()]).then(([{ client }, path]) =>
+      setStarted({ client, path }),
+    );
+    return () => void starting.then(({ stop }) => stop());
+  }, []);
+  return started;
+}

@@ -1,0 +1,24 @@
+import { lazyPart } from './lazy-part';
+
+export const SignInScreen = lazyPart(
+  async () => (await import('../features/sign-in/SignInScreen')).SignInScreen,
+);
+export const ProfileSetupScreen = lazyPart(
+  async () => (await import('../features/profile/ProfileSetupScreen')).ProfileSetupScreen,
+);
+export const ProfileScreen = lazyPart(
+  async () => (await import('../features/profile/ProfileScreen')).ProfileScreen,
+);
+export const TripsScreen = lazyPart(
+  async () => (await import('../features/trips/TripsScreen')).TripsScreen,
+);
+export const TripFormScreen = lazyPart(
+  async () => (await import('../features/trip-form/TripFormScreen')).TripFormScreen,
+);
+export const JoinScreen = lazyPart(
+  async () => (await import('../features/join/JoinScreen')).JoinScreen,
+);
+export const InviteScreen = lazyPart(
+  async () => (await import('../features/join/InviteScreen')).InviteScreen,
+);
+export const GroupRoute = lazyPart(async () => (await import('./GroupRoute')).GroupRoute);
