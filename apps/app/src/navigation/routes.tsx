@@ -17,7 +17,7 @@ import { SignedIn } from './SignedIn';
 type Props<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
 
 export function TripsRoute({ navigation }: Props<'Trips'>) {
-  useEffect(GroupRoute.prefetch, []);
+  useEffect(() => GroupRoute.prefetch(), []);
   return (
     <SignedIn>
       <TripsScreen
@@ -81,7 +81,7 @@ export function JoinRoute({ navigation, route }: Props<'Join'>) {
   const user = useUser();
   // Decided once: joining as a guest signs the user in before it is over.
   const [asGuest, setAsGuest] = useState(user === null);
-  useEffect(GroupRoute.prefetch, []);
+  useEffect(() => GroupRoute.prefetch(), []);
   const onJoined = (groupId: string) => navigation.replace('Trip', { groupId });
 
   if (asGuest && code && secret) {

@@ -53,7 +53,8 @@ function Tabs({ tabs, current, width, onChange, renderTab }: TabsProps) {
   const readyCount = useReadyTabs(tabs.length);
   return (
     <TabView
-      lazy={({ route }) => tabs.indexOf(route.key) >= readyCount}
+      lazy
+      lazyPreloadDistance={readyCount - 1}
       // A sideways drag paints days on one tab and scrolls them on another.
       swipeEnabled={false}
       animationEnabled={false}

@@ -22,14 +22,14 @@ export function LeaveDialog({ snapshot, onClose, onGone }: Props) {
   const [heirId, setHeirId] = useState<string>();
   const { id, name } = snapshot.group;
 
-  const handOver = useAction(async (userId: string) => {
-    await client.members.handOver(id, userId);
-    leave.run();
-  });
   const leave = useAction(async () => {
     await client.members.leave(id);
     showToast({ text: t`You left “${name}”.` });
     onGone();
+  });
+  const handOver = useAction(async (userId: string) => {
+    await client.members.handOver(id, userId);
+    leave.run();
   });
 
   return (
