@@ -1,0 +1,60 @@
+import type { NoticeType } from '@tripspan/core';
+import { newId } from '../db/ids.ts';
+import type { OutboxRow } from '../db/tables/outbox.ts';
+import type { Transaction } from '../db/transaction.ts';
+import { isMailed, reachOf } from './audience.ts';
+
+type Message = Pick<OutboxRow, 'lane' | 'type'> &
+  Partial<Pick<OutboxRow, 'userId' | 'groupId' | 'aboutUserId' | 'signInId' | 'text'>>;
+
+interface NewNotice {
+  type: NoticeType;
+  groupId: string;
+  userIds: readonly string[];
+  /** The member whom the text names. */
+  aboutUserId?: string;
+  /** The device that made the change. */
+  exceptSignInId?: string;
+}
+
+/** Rows are written with the change that they tell of, and delivered once it has been committed. */
+export async function enqueue(tx: Transaction, messages: Message[]): Promise<void> {
+  if (messages.length === 0) return;
+  const now = tx.context.now();
+  await tx.db
+    .insertInto('outbox')
+    .values(
+      messages.map((message) => ({
+        ...message,
+        id: newId(),
+        attempts: 0,
+        dueAt: now,
+        createdAt: now,
+      })),
+    )
+    .execute();
+  tx.afterCommit(() => tx.context.bus.publish({ type: 'outboxWork' }));
+}
+
+/** Writes one row for each destination, so that each succeeds or is retried by itself. */
+export async function enqueueNotice(
+  tx: Transaction,
+  { userIds, exceptSignInId, ...notice }: NewNotice,
+): Promise<void> {
+  if (userIds.length === 0) return;
+  const messages: Message[] = [];
+  for (const { userId, devices, byMail } of await reachOf(tx, userIds)) {
+    messages.push({ ...notice, userId, lane: 'stream', signInId: exceptSignInId });
+    for (const { signInId, service } of devices) {
+      if (signInId !== exceptSignInId)
+        messages.push({ ...notice, userId, lane: service, signInId });
+    }
+    if (byMail && isMailed(notice.type)) messages.push({ ...notice, userId, lane: 'mail' });
+  }
+  await enqueue(tx, messages);
+}
+
+/** The one row that outlives an account. It names no user. */
+export function enqueueRevocation(tx: Transaction, appleGrant: string): Promise<void> {
+  return enqueue(tx, [{ lane: 'apple', type: 'revocation', text: appleGrant }]);
+}
