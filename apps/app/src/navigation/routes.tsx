@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback, useEffect, useState } from 'react';
-import { useUser } from '../state/useClient';
+import { useClient, useUser } from '../state/useClient';
 import { useSnapshot } from '../state/useGroup';
 import type { RouteParams } from './paths';
 import {
@@ -17,6 +18,13 @@ import { SignedIn } from './SignedIn';
 type Props<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
 
 export function TripsRoute({ navigation }: Props<'Trips'>) {
+  const client = useClient();
+  const userId = useUser()?.id;
+  useFocusEffect(
+    useCallback(() => {
+      if (userId) void client.groups.refreshList();
+    }, [client, userId]),
+  );
   useEffect(() => GroupRoute.prefetch(), []);
   return (
     <SignedIn>

@@ -4,7 +4,13 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Banner } from '../ui/Banner';
 import { useOnline } from './useClient';
 
-export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }) {
+interface Props {
+  /** For a screen on which no days are marked. */
+  brief?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function OfflineBanner({ brief, style }: Props) {
   const { t } = useLingui();
   if (useOnline()) return null;
   return (
@@ -12,7 +18,7 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }) {
       kind="warning"
       icon={WifiOff}
       text={t`You're offline`}
-      detail={t`Days that you mark are sent when you’re back.`}
+      detail={brief ? undefined : t`Days that you mark are sent when you’re back.`}
       style={style}
     />
   );

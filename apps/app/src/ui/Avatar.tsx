@@ -8,13 +8,15 @@ interface Props {
   size?: number;
   /** An outline, for someone who is not there yet. */
   dashed?: boolean;
+  /** Names it as a picture, where no words stand beside it. */
+  label?: string;
 }
 
-export function Avatar({ initial, size = 32, dashed }: Props) {
+export function Avatar({ initial, size = 32, dashed, label }: Props) {
   const styles = useStyles();
   return (
     <View
-      aria-hidden
+      {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
       style={[styles.avatar, dashed && styles.dashed, { minWidth: size, minHeight: size }]}
     >
       <Text variant={size > 36 ? 'strong' : 'smallStrong'} tone={dashed ? 'secondary' : 'accent'}>

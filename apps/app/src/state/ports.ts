@@ -1,0 +1,4 @@
+import { createPorts } from '../platform/ports';
+import { usePreferences } from './usePreferences';
+
+export const ports = createPorts({ locale: () => usePreferences.getState().locale });
