@@ -1,0 +1,24 @@
+import type { Locator, Page } from '@playwright/test';
+
+export function button(page: Page | Locator, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** A day of My calendar, in any language. */
+export function dayAt(page: Page, day: string): Locator {
+  return page.getByTestId('months').locator(`[id$="${day}"]`);
+}
+
+export async function openTab(page: Page, name: 'My calendar' | 'Best dates' | 'Everyone') {
+  await page.getByRole('tab', { name }).click();
+  return page.getByRole('tabpanel', { name });
+}
+
+/** Picks a day in an open date picker, turning its months forward as far as needed. */
+export async function pickDay(page: Page, day: string): Promise<void> {
+  const picker = page.getByRole('dialog');
+  const cell = picker.locator(`[id$="${day}"]`);
+  await button(picker, 'Next month').waitFor();
+  while (!(await cell.isVisible())) await button(picker, 'Next month').click();
+  await cell.click();
+}
