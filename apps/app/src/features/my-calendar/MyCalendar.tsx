@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { markableSpan, type Span } from '@tripspan/core';
-import { lazy, memo, Suspense, useMemo, useState, type ReactNode } from 'react';
+import { lazy, Suspense, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useClientState, useToday } from '../../state/useClient';
 import { Legend } from '../../trip/Legend';
@@ -25,13 +25,13 @@ interface Props {
 }
 
 /** Where a member crosses out days. The group must be watched. */
-export const MyCalendar = memo(function MyCalendar(props: Props) {
+export function MyCalendar(props: Props) {
   const { groupId } = props;
   const start = useClientState(({ groups }) => groups[groupId]?.snapshot?.group.windowStart);
   const end = useClientState(({ groups }) => groups[groupId]?.snapshot?.group.windowEnd);
   const window = useMemo(() => (start && end ? { start, end } : null), [start, end]);
   return window && <Pane {...props} window={window} />;
-});
+}
 
 function Pane({ groupId, window, onOpenParty, onOpenBest }: Props & { window: Span }) {
   const { t } = useLingui();
