@@ -34,8 +34,8 @@ export function isRefusal(error: unknown, cause: Problem['code'] | Reason): erro
   );
 }
 
-function queryString(query: object = {}): string {
-  const pairs = Object.entries(query).filter(([, value]) => value !== undefined);
+function queryString(query: unknown): string {
+  const pairs = Object.entries(query ?? {}).filter(([, value]) => value !== undefined);
   return pairs
     .map(([key, value], index) => `${index ? '&' : '?'}${key}=${encodeURIComponent(String(value))}`)
     .join('');
