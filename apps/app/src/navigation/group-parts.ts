@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { lazyPart } from './lazy-part';
+import { lazyPart } from '../state/lazy-part';
 
 const SHEET = { quietly: true };
 

@@ -1,4 +1,4 @@
-import { lazyPart } from './lazy-part';
+import { lazyPart } from '../state/lazy-part';
 
 export const SignInScreen = lazyPart(
   async () => (await import('../features/sign-in/SignInScreen')).SignInScreen,

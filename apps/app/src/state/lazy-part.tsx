@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState, type ComponentType } from 'react';
-import { useOnline } from '../state/useClient';
+import { useOnline } from './useClient';
 import { Loading } from '../ui/Loading';
 import { showToast } from '../ui/toast';
 
