@@ -60,7 +60,7 @@ const installable = VitePWA({
 });
 
 export default defineConfig(({ command }) => ({
-  root: here('web'),
+  publicDir: 'web/public',
   cacheDir: here('../../.cache/vite'),
   define: { global: 'globalThis', __DEV__: String(command === 'serve') },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },

@@ -22,7 +22,7 @@
     <meta name="twitter:card" content="summary_large_image" />
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
-    <script type="module" src="./main.tsx"></script>
+    <script type="module" src="/web/main.tsx"></script>
   </head>
   <body>
     <noscript>Tripspan needs JavaScript.</noscript>
