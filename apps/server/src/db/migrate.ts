@@ -29,7 +29,6 @@ export async function migrate(
       provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
       migrationTableName: MIGRATION_TABLE,
       migrationLockTableName: 'migrationLock',
-      disableTransactions: true,
     });
     const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
     if (error) throw error as Error;

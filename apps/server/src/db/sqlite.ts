@@ -3,6 +3,7 @@ import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
   Kysely,
+  SqliteAdapter,
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
@@ -21,6 +22,13 @@ class Driver extends SqliteDriver {
     await connection.executeQuery(
       CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
     );
+  }
+}
+
+/** SQLite can roll a schema change back, although Kysely assumes that it cannot. */
+class Adapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
   }
 }
 
@@ -52,5 +60,6 @@ export function openSqlite(path: string): Database {
   const config = { database: withStatementCache(sqlite) };
   const dialect = new SqliteDialect(config);
   dialect.createDriver = () => new Driver(config);
+  dialect.createAdapter = () => new Adapter();
   return new Kysely({ dialect });
 }
