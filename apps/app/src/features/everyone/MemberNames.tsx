@@ -1,7 +1,7 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { CompactMember } from '@tripspan/core';
 import { memo, type Ref } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { useUser } from '../../state/useClient';
 import type { GridMetrics } from './grid-metrics';
 import { MemberRow } from './MemberRow';
@@ -16,6 +16,10 @@ interface Props {
   onScroll: (y: number) => void;
   onPress: (userId: string) => void;
 }
+
+// In a browser the list would hide its scrollbar with a <style>, which the security policy refuses.
+const IS_WEB = Platform.OS === 'web';
+const NO_SCROLLBAR: object = IS_WEB ? { scrollbarWidth: 'none' } : {};
 
 export const MemberNames = memo(function MemberNames(props: Props) {
   const { ref, gridId, members, focusedRow, metrics, onScroll, onPress } = props;
@@ -38,10 +42,10 @@ export const MemberNames = memo(function MemberNames(props: Props) {
       drawDistance={2 * metrics.rowHeight}
       alwaysRender={{ indices: reachable.filter((index) => index in members) }}
       maintainVisibleContentPosition={false}
-      showsVerticalScrollIndicator={false}
+      showsVerticalScrollIndicator={IS_WEB}
       bounces={false}
       onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
-      style={styles.list}
+      style={[styles.list, NO_SCROLLBAR]}
       renderItem={({ item, index }) => (
         <MemberRow
           id={memberId(gridId, index)}
