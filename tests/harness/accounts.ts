@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, spanFrom, type NewGroup } from '@tripspan/core';
+import { sql } from 'kysely';
 import { expect, onTestFinished, vi } from 'vitest';
-import { apiAs, personOf, type Person } from './api.ts';
+import { apiAs, openStream, personOf, type Person } from './api.ts';
 import { startMailbox } from './mailbox.ts';
 import { createTrip } from './seed.ts';
-import { startServer, type Env } from './server.ts';
+import { startServer, type Env, type TestServer } from './server.ts';
 
 type Failure = { lane?: string; retryAt: number };
 
@@ -74,7 +75,10 @@ export async function startMailServer(env: Env = {}) {
       const row = (await waiting())!;
       return { ...row, waitMs: row.dueAt - row.createdAt };
     },
-    delivered: () => eventually(outbox).toEqual([]),
+    async delivered() {
+      await eventually(outbox).toEqual([]);
+      warnings.mockClear();
+    },
     async stop() {
       await server.stop();
       await mailbox.stop();
@@ -101,4 +105,43 @@ export async function tripOf(
       owner.must('POST', `${path}/confirm`, spanFrom(start, group.tripLength)),
     reopen: () => owner.must('POST', `${path}/reopen`),
   };
+}
+
+export async function joinAsGuest(
+  url: string,
+  inviteLink: string,
+  displayName: string,
+  more = {},
+): Promise<Person> {
+  return personOf(
+    url,
+    await apiAs(url).must('POST', '/auth/guest', { inviteLink, displayName, ...more }),
+  );
+}
+
+/** Every row of every table, as text. */
+export async function dumpOf({
+  context: { db },
+}: Pick<TestServer, 'context'>): Promise<Record<string, string[]>> {
+  const dump = {};
+  for (const { name } of await db.introspection.getTables()) {
+    const { rows } = await sql`select * from ${sql.table(name)}`.execute(db);
+    dump[name] = rows.map((row) => JSON.stringify(row)).sort();
+  }
+  return dump;
+}
+
+/** A user's stream, once it is sure to be listening. */
+export async function listenForNotices(
+  { url, context }: Pick<TestServer, 'url' | 'context'>,
+  person: Person,
+) {
+  const { messages, closed } = await openStream(url, '/users/me/stream', person.token);
+  const probe = { type: 'nudge', groupId: 'probe', title: '', body: '' } as const;
+  await eventually(() => {
+    context.bus.publish({ type: 'notice', userId: person.id, exceptSignInId: null, notice: probe });
+    return messages.length;
+  }).toBeGreaterThan(0);
+  const notices = () => messages.filter(({ groupId }) => groupId !== probe.groupId);
+  return { closed, notices, types: () => notices().map(({ type }) => type) };
 }
