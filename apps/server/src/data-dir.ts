@@ -17,11 +17,12 @@ export function dataFile({ dataDir }: Config, name: string): string {
   return join(dataDir, name);
 }
 
-/** `SECRET` or, without it, the one kept in `DATA_DIR`, which starts as `fresh`. */
-export function secretOf(config: Config, fresh = randomBytes(32).toString('hex')): string {
+/** `SECRET` or, without it, the one kept in `DATA_DIR`. */
+export function secretOf(config: Config): string {
   if (config.secret) return config.secret;
   const path = dataFile(config, 'secret');
-  if (!existsSync(path)) writeFileSync(path, fresh, { mode: 0o600, flag: 'wx', flush: true });
+  if (!existsSync(path))
+    writeFileSync(path, randomBytes(32).toString('hex'), { mode: 0o600, flag: 'wx', flush: true });
   const secret = readFileSync(path, 'utf8').trim();
   if (!secret) throw new OperatorError(`${path} is empty. Delete it to have a new secret made.`);
   return secret;
