@@ -69,5 +69,7 @@ export async function spawnServer(
     void exited.then(() => failed(new Error(`The server ended: ${output}`)));
   });
   const stop = (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), exited);
-  return { url, env, pid: child.pid!, output: () => output, stop };
+  const onOutput = (listener: (text: string) => void) =>
+    child.stdout.on('data', (chunk) => listener(String(chunk)));
+  return { url, env, pid: child.pid!, output: () => output, onOutput, stop };
 }
