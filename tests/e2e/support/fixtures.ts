@@ -2,6 +2,7 @@ import { expect, test as base, type BrowserContextOptions, type Page } from '@pl
 import type { Person } from '../../harness/api.ts';
 import { startMailbox, type Mailbox } from '../../harness/mailbox.ts';
 import { startServer, type TestServer } from '../../harness/server.ts';
+import { storeSignIn } from './stored-sign-in.ts';
 
 export { expect };
 
@@ -78,19 +79,3 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     expect(faults).toEqual([]);
   },
 });
-
-/** Puts a token where the app keeps it, from a page of the same origin that does not start the app. */
-async function storeSignIn(page: Page, token: string): Promise<void> {
-  await page.goto('/healthz');
-  await page.evaluate(
-    (token) =>
-      new Promise((stored, failed) => {
-        const opening = indexedDB.open('tripspan-vault');
-        opening.onupgradeneeded = () =>
-          opening.result.createObjectStore('secrets').put(token, 'sessionToken');
-        opening.onsuccess = () => stored(opening.result.close());
-        opening.onerror = () => failed(opening.error);
-      }),
-    token,
-  );
-}
