@@ -136,12 +136,30 @@ export async function listenForNotices(
   { url, context }: Pick<TestServer, 'url' | 'context'>,
   person: Person,
 ) {
-  const { messages, closed } = await openStream(url, '/users/me/stream', person.token);
-  const probe = { type: 'nudge', groupId: 'probe', title: '', body: '' } as const;
-  await eventually(() => {
-    context.bus.publish({ type: 'notice', userId: person.id, exceptSignInId: null, notice: probe });
-    return messages.length;
-  }).toBeGreaterThan(0);
-  const notices = () => messages.filter(({ groupId }) => groupId !== probe.groupId);
-  return { closed, notices, types: () => notices().map(({ type }) => type) };
+  const { messages } = await openStream(url, '/users/me/stream', person.token);
+  const notices = () => messages.filter(({ groupId }) => groupId !== 'probe');
+
+  /** Sends a probe down the stream, behind whatever is already on its way. */
+  async function catchUp() {
+    const notice = { type: 'nudge', groupId: 'probe', title: randomUUID(), body: '' } as const;
+    await eventually(() => {
+      const arrived = messages.some(({ title }) => title === notice.title);
+      if (!arrived)
+        context.bus.publish({ type: 'notice', userId: person.id, exceptSignInId: null, notice });
+      return arrived;
+    }).toBe(true);
+  }
+
+  await catchUp();
+  return {
+    notices,
+    types: () => notices().map(({ type }) => type),
+    /** Takes every notice that has been delivered so far. */
+    async drain() {
+      await catchUp();
+      const taken = notices();
+      messages.length = 0;
+      return taken;
+    },
+  };
 }
