@@ -2,6 +2,7 @@ import { LIMITS, Refusal } from '@tripspan/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Context } from './context.ts';
 import { serveApi } from './http/api.ts';
+import { parseJsonBodies } from './http/bodies.ts';
 import { answerError } from './http/errors.ts';
 import { openApiDocument } from './http/openapi.ts';
 import { sendSecurityHeaders } from './http/security-headers.ts';
@@ -23,16 +24,20 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     routerOptions: { maxParamLength: 256 },
     trustProxy: trustProxies(config.trustedProxies),
     frameworkErrors: answerError,
+    // Java's and curl's clients offer HTTP/2 on ordinary requests, which must stay ordinary.
+    http: {
+      shouldUpgradeCallback: ({ headers }) => headers.upgrade?.toLowerCase() === 'websocket',
+    },
   });
 
-  // Many clients name JSON on every request, also on those that have no body.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, text, done) => (text === '' ? done(null) : void parseJson(request, text, done)),
-  );
+  // A connection that was busy when closing began would otherwise be kept alive, and hold it up.
+  app.addHook('preClose', (done) => {
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    app.server.once('close', () => clearInterval(sweep));
+    done();
+  });
+
+  parseJsonBodies(app);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(({ method }) => {
     throw new Refusal('not_found', `There is no ${method} route at this path`);

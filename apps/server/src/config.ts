@@ -57,7 +57,7 @@ const schema = Joi.object<Settings>({
     'like postgres://user:password@host/database',
   ),
   PUBLIC_URL: setting(
-    text.uri({ scheme: [/https?/i] }).pattern(/^\w+:\/\/[^/?#@]+\/?$/),
+    text.pattern(/^https?:\/\/[^/?#@]+\/?$/i).custom((address: string) => new URL(address).origin),
     'an address without a path, such as https://trips.example.com',
   ),
   SECRET: setting(text.min(32), '32 characters or more; `openssl rand -hex 32` makes one'),
@@ -65,7 +65,7 @@ const schema = Joi.object<Settings>({
   TRUSTED_PROXIES: setting(
     text.custom((list: string) =>
       listOf(list)
-        .map((address) => Joi.attempt(address, text.ip()))
+        .map((address) => Joi.attempt(address, text.ip({ version: ['ipv4', 'ipv6'] })))
         .join(),
     ),
     'addresses or ranges with commas between them, such as 10.0.0.0/8',
@@ -111,7 +111,7 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
     host: settings.HOST,
     dataDir: resolve(settings.DATA_DIR ?? envPaths('tripspan', { suffix: '' }).data),
     databaseUrl: settings.DATABASE_URL ?? null,
-    publicUrl: settings.PUBLIC_URL ? new URL(settings.PUBLIC_URL).origin : null,
+    publicUrl: settings.PUBLIC_URL ?? null,
     secret: settings.SECRET ?? null,
     testMode: settings.TEST_MODE,
     trustedProxies: listOf(settings.TRUSTED_PROXIES),

@@ -1,6 +1,7 @@
-// Sockets, PostgreSQL's classes 08 (connection), 53 (resources) and 57 (shutdown), and SQLite's storage.
+// Sockets, PostgreSQL's classes 08 (connection), 53 (resources) and 57 (shutdown), its standby
+// that cannot write yet, and SQLite's storage.
 const OUTAGE_CODE =
-  /^(ECONNRE|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|08|53|57P|SQLITE_(FULL|IOERR|BUSY|CANTOPEN))/;
+  /^(ECONNRE|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08|53|57P|25006|SQLITE_(FULL|IOERR|BUSY|CANTOPEN))/;
 // node-postgres gives these no code.
 const OUTAGE_MESSAGE =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;

@@ -12,12 +12,20 @@ export function connectionSettings(url: string): pg.ClientConfig {
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    // The system's own delay is two hours, for which a vanished database would look merely quiet.
+    keepAliveInitialDelayMillis: 10_000,
     application_name: 'tripspan',
   };
 }
 
 export function openPool(url: string, max: number): pg.Pool {
-  const pool = new pg.Pool({ ...connectionSettings(url), max, idleTimeoutMillis: 300_000 });
+  const pool = new pg.Pool({
+    ...connectionSettings(url),
+    max,
+    idleTimeoutMillis: 300_000,
+    // A node that vanishes inside a transaction must not keep its locks.
+    onConnect: (client) => client.query("set idle_in_transaction_session_timeout = '30s'"),
+  });
   // A lost connection fails the query that is using it. Unheard, its event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));

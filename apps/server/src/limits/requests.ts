@@ -14,21 +14,21 @@ const BLOCK = 20;
 
 /** Counts every request: by account, so that friends behind one router do not add up, or else by address. */
 export function createRequestLimit(limits: RateLimits) {
-  const prepaid = new LRUCache<string, { left: number }>({ max: 20_000, ttl: 60_000 });
-  return async (userId: string | undefined, address: string): Promise<void> => {
+  const blocks = new LRUCache<string, { left: number; paid: Promise<void> }>({
+    max: 20_000,
+    ttl: 60_000,
+  });
+  return (userId: string | undefined, address: string): Promise<void> => {
     const key = userId ?? address;
-    const block = prepaid.get(key);
-    if (block && block.left-- > 0) return;
-    // Set first, so that requests which arrive together pay once.
-    prepaid.set(key, { left: BLOCK - 1 });
-    await limits.consume(userId ? BY_USER : BY_ADDRESS, key, BLOCK).catch((error: unknown) => {
-      prepaid.delete(key);
-      throw error;
-    });
+    const open = blocks.get(key);
+    // Requests that arrive together wait for the same payment, and are refused with it.
+    if (open && open.left-- > 0) return open.paid;
+    const paid = limits.consume(userId ? BY_USER : BY_ADDRESS, key, BLOCK);
+    blocks.set(key, { left: BLOCK - 1, paid });
+    paid.catch(() => blocks.delete(key));
+    return paid;
   };
 }
-
-export type RequestLimit = ReturnType<typeof createRequestLimit>;
 
 export function forgetRequests(limits: RateLimits, userId: string): Promise<void> {
   return limits.forget(BY_USER, userId);

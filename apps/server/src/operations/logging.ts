@@ -1,7 +1,8 @@
 import { pino, type Logger } from 'pino';
 
 // Mail and network errors quote the addresses that they failed on.
-const ADDRESSES = /[^\s<>"'(),:;]+@[^\s<>"'(),:;/]+\.[a-z]+|\b\d{1,3}(\.\d{1,3}){3}\b/gi;
+const ADDRESSES =
+  /[^\s<>"(),:;/]+@[^\s<>"'(),:;/]+|\b\d{1,3}(\.\d{1,3}){3}\b|\b[\da-f]{4}(:[\da-f]{0,4}){3,8}/gi;
 
 const withoutAddresses = (text: unknown) => String(text).replace(ADDRESSES, '[address]');
 
@@ -13,6 +14,8 @@ export function createLog(level: string): Logger {
     timestamp: pino.stdTimeFunctions.isoTime,
     formatters: { level: (name) => ({ level: name }) },
     serializers: {
+      // An error that is logged without a message lends its own.
+      msg: withoutAddresses,
       err: (error?: Partial<NodeJS.ErrnoException>) => ({
         code: error?.code,
         stack: withoutAddresses(error?.stack ?? error),

@@ -15,6 +15,8 @@ import { createHub, refuse, sendVersion, type Hub, type Listener } from './hub.t
 const MESSAGE_BYTES = 1024;
 const SOCKETS_PER_USER = 50;
 const GREETING_WITHIN_MS = 10_000;
+const FAREWELL_WITHIN_MS = 1000;
+const GOING_AWAY = 1001;
 const OPENINGS: Limit = {
   name: 'sockets',
   what: 'sockets opened from this address',
@@ -69,6 +71,14 @@ export async function serveStreams(app: FastifyInstance, context: Context): Prom
     options: { maxPayload: MESSAGE_BYTES },
     // The library has begun to close with the right code; a bad frame is the sender's fault, not ours to log.
     errorHandler: () => {},
+    preClose(done) {
+      const { clients } = app.websocketServer;
+      for (const socket of clients) socket.close(GOING_AWAY);
+      // A sleeping phone never answers the closing handshake.
+      setTimeout(() => clients.forEach((socket) => socket.terminate()), FAREWELL_WITHIN_MS).unref();
+      app.websocketServer.close();
+      done();
+    },
   });
 
   async function preValidation(request: FastifyRequest): Promise<void> {
