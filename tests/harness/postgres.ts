@@ -49,12 +49,13 @@ export async function startPostgres(settings: string[] = []) {
   if (user) chownSync(home, user.uid, user.gid);
   const data = join(home, 'data');
   const port = await getPort();
-  const run = (program: string, ...args: string[]) =>
-    void execFileSync(join(programs, program), ['-D', data, ...args], {
-      ...user,
-      cwd: home,
-      stdio: 'pipe',
-    });
+  const runLimited = (limit: string, program: string, ...args: string[]) =>
+    void execFileSync(
+      'sh',
+      ['-c', `${limit} exec "$@"`, 'sh', join(programs, program), '-D', data, ...args],
+      { ...user, cwd: home, stdio: 'pipe' },
+    );
+  const run = (program: string, ...args: string[]) => runLimited('', program, ...args);
 
   const options = [
     `port=${port}`,
@@ -63,8 +64,10 @@ export async function startPostgres(settings: string[] = []) {
     'max_connections=300',
     ...settings,
   ];
-  const resume = () =>
-    run(
+  /** Given a size, no file can be written beyond it. */
+  const resume = (maxFileBytes?: number) =>
+    runLimited(
+      maxFileBytes ? `ulimit -f ${Math.ceil(maxFileBytes / 512)};` : '',
       'pg_ctl',
       'start',
       '-w',
@@ -73,7 +76,14 @@ export async function startPostgres(settings: string[] = []) {
       '-o',
       options.map((option) => `-c ${option}`).join(' '),
     );
-  const crash = () => run('pg_ctl', 'stop', '-w', '-m', 'immediate');
+  /** It may have ended by itself. */
+  function crash() {
+    try {
+      run('pg_ctl', 'stop', '-w', '-m', 'immediate');
+    } catch (error) {
+      if (existsSync(join(data, 'postmaster.pid'))) throw error;
+    }
+  }
   run('initdb', '-U', 'tripspan', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   resume();
 
@@ -83,7 +93,7 @@ export async function startPostgres(settings: string[] = []) {
     crash,
     resume,
     stop() {
-      if (existsSync(join(data, 'postmaster.pid'))) crash();
+      crash();
       rmSync(home, { recursive: true, force: true });
     },
   };
