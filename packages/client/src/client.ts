@@ -15,6 +15,7 @@ import { stable } from './sync/view.ts';
 import type { Client, ClientEvent, ClientState } from './types.ts';
 
 const DATE_CHECK_MS = 60_000;
+const WAKE_AT_MOST_EVERY_MS = 5000;
 
 export function createClient(ports: Ports): Client {
   const { clock, storage, lifecycle } = ports;
@@ -22,6 +23,7 @@ export function createClient(ports: Ports): Client {
   const watchers = new Map<string, number>();
   let subscriptions: Unsubscribe[] = [];
   let cancelDateCheck = () => {};
+  let wokenAtMs = -Infinity;
 
   const store = createStore<ClientState>(() => ({
     ...SIGNED_OUT,
@@ -56,8 +58,17 @@ export function createClient(ports: Ports): Client {
   function setOnline(online: boolean): void {
     if (online === store.getState().online) return;
     store.setState({ online });
-    if (online) keeper.current()?.wake();
-    else void configFetch.run();
+    if (!online) return void configFetch.run();
+    // When a proxy blocks one route, `online` swings with every request, and waking would feed that.
+    if (clock.nowMs() - wokenAtMs < WAKE_AT_MOST_EVERY_MS) return;
+    wokenAtMs = clock.nowMs();
+    keeper.current()?.wake();
+  }
+
+  function onConnectivity(connected: boolean): void {
+    wokenAtMs = -Infinity;
+    if (connected) void configFetch.run();
+    else setOnline(false);
   }
 
   function checkDate(): void {
@@ -102,9 +113,7 @@ export function createClient(ports: Ports): Client {
         context.emit({ type: 'storageFailed' });
       }
       subscriptions = [
-        lifecycle.onConnectivity((connected) =>
-          connected ? void configFetch.run() : setOnline(false),
-        ),
+        lifecycle.onConnectivity(onConnectivity),
         lifecycle.onForeground(onForeground),
       ];
       checkDate();
@@ -121,7 +130,7 @@ export function createClient(ports: Ports): Client {
     },
     auth: authActions(context, keeper),
     account: accountActions(keeper),
-    ...groupActions(keeper, watch),
+    ...groupActions(context, keeper, watch),
     marks: markActions(context, keeper),
     holidays: holidayActions(context, keeper),
   };

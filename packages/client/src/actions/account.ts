@@ -9,7 +9,13 @@ export function accountActions(keeper: Keeper): Client['account'] {
         await keeper.require().api('updateMe', { body: await checked('updateMe', change) }),
       );
     },
-    delete: () => keeper.signOutAfter(() => keeper.require().api('deleteMe')),
+    async delete() {
+      const { api } = keeper.require();
+      // A full device must not stand in the way of deleting an account.
+      await keeper.expectEnd('deletion').catch(() => {});
+      await api('deleteMe');
+      await keeper.signOut();
+    },
     exportData: async () => JSON.stringify(await keeper.require().api('exportMe'), null, 2),
     enablePush: async () => keeper.current()?.notices.enablePush(),
   };

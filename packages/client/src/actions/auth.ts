@@ -49,16 +49,17 @@ export function authActions({ ports, store, apiFor }: Context, keeper: Keeper): 
       const guest = store.getState().user?.authProvider === 'guest' ? keeper.current() : null;
       const body = { provider, token, nonce, authorizationCode, locale: ports.locale() };
       store.setState({ suggestedName: name ?? null });
-      await keeper
-        .signInBy(async () => {
-          // Only a lost connection stops the merge: a queue that the server refuses is carried over.
-          if (guest && (await guest.flush()) > 0 && !store.getState().online) throw new Offline();
-          return apiFor(guest?.token ?? null)('exchange', { body });
-        })
-        .catch((error: unknown) => {
-          if (isRefusal(error, 'unauthorized')) verified.clear();
-          throw error;
-        });
+      if (guest) {
+        // Only a lost connection stops the merge: a queue that the server refuses is carried over.
+        if ((await guest.flush()) > 0 && !store.getState().online) throw new Offline();
+        await keeper.expectEnd('merge');
+      }
+      const exchange = apiFor(await keeper.mergingToken())('exchange', { body });
+      const answer = await exchange.catch((error: unknown) => {
+        if (isRefusal(error, 'unauthorized')) verified.clear();
+        throw error;
+      });
+      await keeper.signIn(answer);
       verified.clear();
     },
 
@@ -83,14 +84,14 @@ export function authActions({ ports, store, apiFor }: Context, keeper: Keeper): 
         locale: ports.locale(),
       };
       const answer = await api('joinAsGuest', { body });
-      await keeper.signInBy(() => Promise.resolve(answer));
+      await keeper.signIn(answer);
       await ports.storage.update(keys.guestRequest, () => undefined);
       return answer.groupId;
     },
 
     async signOut({ discard } = { discard: false }) {
       if (!discard && ((await keeper.current()?.flush()) ?? 0) > 0) return 'unsentMarks';
-      await keeper.signOutAfter();
+      await keeper.signOut();
       return 'signedOut';
     },
   };

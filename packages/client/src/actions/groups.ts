@@ -1,4 +1,6 @@
 import { Refusal, type AnswerOf, type RouteName } from '@tripspan/core';
+import type { Context } from '../context.ts';
+import { Offline } from '../failures.ts';
 import { createTurns } from '../job.ts';
 import type { Input } from '../net/api.ts';
 import { checked } from '../net/checked.ts';
@@ -6,6 +8,7 @@ import type { Keeper } from '../session/keeper.ts';
 import type { Client } from '../types.ts';
 
 export function groupActions(
+  { store }: Context,
   keeper: Keeper,
   watch: Client['groups']['watch'],
 ): Pick<Client, 'groups' | 'members'> {
@@ -40,7 +43,11 @@ export function groupActions(
   };
 
   /** The server must judge by the marks that this user sees. */
-  const afterQueue = (id: string) => keeper.require().group(id).flush();
+  async function afterQueue(id: string): Promise<void> {
+    const sync = keeper.require().group(id);
+    await sync.flush();
+    if (sync.replica.unsentCount() > 0 && !store.getState().online) throw new Offline();
+  }
 
   return {
     groups: {

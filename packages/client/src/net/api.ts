@@ -43,7 +43,8 @@ function queryString(query: unknown): string {
 
 /** Only our own JSON counts as an answer: a proxy's 403 page must not end a membership. */
 function read(name: RouteName, { status, text }: { status: number; text: string }): unknown {
-  if (status === 200) return FILE_ROUTES.includes(name) ? text : JSON.parse(text);
+  const isFile = FILE_ROUTES.includes(name) && !/^\s*</.test(text);
+  if (status === 200) return isFile ? text : JSON.parse(text);
   const { code, message, ...details } = JSON.parse(text) as Problem;
   if (ERROR_STATUS[code] !== status) throw new Offline();
   return new Refusal(code, message, details);

@@ -13,7 +13,6 @@ interface StreamOptions<Message> {
 }
 
 export interface Stream {
-  isOpen(): boolean;
   reconnect(): void;
   close(): void;
 }
@@ -24,7 +23,6 @@ export function openStream<Message>(
   { path, token, silenceMs, onMessage, onRefused }: StreamOptions<Message>,
 ): Stream {
   let socket: ReturnType<Ports['openSocket']> | null = null;
-  let open = false;
   let failures = 0;
   let cancelTimer = () => {};
 
@@ -37,7 +35,6 @@ export function openStream<Message>(
     cancelTimer();
     const closing = socket;
     socket = null;
-    open = false;
     closing?.close();
   }
 
@@ -46,7 +43,6 @@ export function openStream<Message>(
     const own = ports.openSocket(ports.serverUrl.replace(/^http/, 'ws') + path, {
       onOpen() {
         if (socket !== own) return;
-        open = true;
         own.send(JSON.stringify({ token }));
       },
       onMessage(text) {
@@ -58,7 +54,6 @@ export function openStream<Message>(
       onClose(code) {
         if (socket !== own) return;
         socket = null;
-        open = false;
         reconnectIn(retryDelayMs(ports, ++failures));
         if (code === CLOSE_CODES.unauthorized || code === CLOSE_CODES.forbidden) onRefused();
       },
@@ -68,5 +63,5 @@ export function openStream<Message>(
   }
 
   reconnect();
-  return { isOpen: () => open, reconnect, close };
+  return { reconnect, close };
 }

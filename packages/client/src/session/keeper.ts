@@ -4,16 +4,17 @@ import { createJob, createTurns } from '../job.ts';
 import { keys } from '../keys.ts';
 import { isRefusal } from '../net/api.ts';
 import { stable } from '../sync/view.ts';
+import {
+  activeAccount,
+  afterUnauthorized,
+  endingUnderWay,
+  endOf,
+  signedOut,
+  type Account,
+  type Ending,
+} from './account.ts';
 import { createSession, type Session } from './session.ts';
 import { inheritQueues, wipeOthersCaches, wipeUser } from './user-records.ts';
-
-/** What the token in the vault stands for. `signedOut` lasts until the server has been told. */
-type Account = { tokenEnd: string } & (
-  { state: 'active'; user: User } | { state: 'expired' | 'signedOut' }
-);
-
-/** Enough to tell tokens apart, since vault and storage are not written together. */
-const endOf = (token: string) => token.slice(-6);
 
 export const SIGNED_OUT = {
   user: null,
@@ -24,30 +25,32 @@ export const SIGNED_OUT = {
 /** Keeps one session running for whoever the device's storage says is signed in, in every tab. */
 export function createKeeper(context: Context, onSession: (session: Session) => void) {
   const { ports, store, emit, apiFor } = context;
-  const { storage, vault } = ports;
+  const { storage, vault, clock } = ports;
   const inTurn = createTurns();
   let session: Session | null = null;
-  let ending = 0;
   let stopped = false;
 
-  const saveAccount = (account: Account | undefined) => storage.update(keys.account, () => account);
-
-  async function read(): Promise<{ token: string | null; account?: Account }> {
-    const [token, account] = await Promise.all([vault.read(), storage.get<Account>(keys.account)]);
-    return token && account?.tokenEnd === endOf(token) ? { token, account } : { token };
+  /** `account` is the stored record, if it is this token's. */
+  async function read() {
+    const [token, stored] = await Promise.all([vault.read(), storage.get<Account>(keys.account)]);
+    return { token, stored, account: token && stored?.tokenEnd === endOf(token) ? stored : null };
   }
 
   async function endSession(): Promise<void> {
-    await session?.stop();
+    const ended = session;
     session = null;
+    await ended?.stop();
   }
 
   async function follow(): Promise<void> {
-    const { token, account } = await read();
+    const { token, stored, account } = await read();
     const user = account?.state === 'active' ? account.user : null;
     if (!token || !user || stopped) {
+      // Each tab wipes once it has stopped writing, even if the record has already gone.
+      const leaver = stored ? stored.state === 'signedOut' && stored.userId : session?.userId;
       await endSession();
       store.setState(SIGNED_OUT);
+      if (leaver) await wipeUser(storage, leaver);
     } else if (session?.token === token) {
       store.setState({ user: stable(user, store.getState().user) });
     } else {
@@ -64,16 +67,20 @@ export function createKeeper(context: Context, onSession: (session: Session) => 
   }
 
   /** Changes the account record if it is still this token's. */
-  function changeAccount(token: string, next: Account | undefined): Promise<unknown> {
+  function changeAccount(token: string, change: (account: Account) => Account) {
     return storage.update<Account>(keys.account, (stored) =>
-      stored?.tokenEnd === endOf(token) && stored.state === 'active' ? next : stored,
+      stored?.tokenEnd === endOf(token) && stored.state === 'active' ? change(stored) : stored,
     );
   }
 
   function saveUser(user: User): Promise<void> {
     return inTurn(async () => {
       if (session?.userId !== user.id) return;
-      await changeAccount(session.token, { tokenEnd: endOf(session.token), state: 'active', user });
+      await changeAccount(session.token, (account) => ({
+        ...account,
+        user,
+        ending: endingUnderWay(account, clock.nowMs()),
+      }));
       await follow();
     });
   }
@@ -81,11 +88,26 @@ export function createKeeper(context: Context, onSession: (session: Session) => 
   /** The queues stay, and resume if the same user signs in again. */
   function expire(token: string): Promise<void> {
     return inTurn(async () => {
-      if (ending > 0 || session?.token !== token) return;
-      await changeAccount(token, { tokenEnd: endOf(token), state: 'expired' });
+      if (session?.token !== token) return;
+      const next = await changeAccount(token, (now) => afterUnauthorized(now, clock.nowMs()));
       await follow();
-      if (!session) emit({ type: 'signInExpired' });
+      if (next?.state === 'expired') emit({ type: 'signInExpired' });
     }).catch(() => emit({ type: 'storageFailed' }));
+  }
+
+  /** Makes the token in the vault this user's, with what a guest who became them left unsent. */
+  async function adopt(token: string, user: User): Promise<void> {
+    const { stored } = await read();
+    const guestId = stored?.ending?.by === 'merge' && stored.userId !== user.id && stored.userId;
+    try {
+      await endSession();
+      if (guestId) await inheritQueues(storage, guestId, user.id);
+      await storage.update(keys.account, () => activeAccount(token, user));
+      if (guestId) await wipeUser(storage, guestId);
+      await wipeOthersCaches(storage, user.id);
+    } finally {
+      await follow();
+    }
   }
 
   /** Finishes a sign-out that was made offline, or a sign-in that was cut short before its user was stored. */
@@ -100,20 +122,17 @@ export function createKeeper(context: Context, onSession: (session: Session) => 
       : await apiFor(token)('getMe').catch(unlessEnded);
     await inTurn(async () => {
       if ((await vault.read()) !== token) return;
-      if (!user) await vault.write(null);
-      await saveAccount(user ? { tokenEnd: endOf(token), state: 'active', user } : undefined);
-      await follow();
+      if (user) return adopt(token, user);
+      await vault.write(null);
+      await storage.update<Account>(keys.account, (stored) =>
+        stored?.tokenEnd === endOf(token) ? undefined : stored,
+      );
     });
   });
 
-  /** Runs a request that ends the current token, whose 401s meanwhile are no news. */
-  async function whileEnding(work: () => Promise<void>): Promise<void> {
-    ending++;
-    await work().finally(() => ending--);
-  }
-
+  // In turn, so that records which a sign-out wipes are not taken for ended memberships.
   const stopHearingTabs = storage.onOutsideChange((key) => {
-    if (key === keys.account) inTurn(follow).catch(() => {});
+    inTurn(async () => (key === keys.account ? follow() : session?.reload(key))).catch(() => {});
   });
 
   return {
@@ -125,34 +144,31 @@ export function createKeeper(context: Context, onSession: (session: Session) => 
       return session;
     },
 
-    signInBy: (request: () => Promise<SignedIn>) =>
-      whileEnding(async () => {
-        const { sessionToken, user } = await request();
-        await looseEnds.run();
-        await inTurn(async () => {
-          const before = store.getState().user;
-          await endSession();
-          await vault.write(sessionToken);
-          if (before?.authProvider === 'guest' && before.id !== user.id)
-            await inheritQueues(storage, before.id, user.id);
-          await saveAccount({ tokenEnd: endOf(sessionToken), state: 'active', user });
-          await wipeOthersCaches(storage, user.id);
-          await follow();
-        });
-      }),
+    /** Comes before a request that ends the current token. */
+    async expectEnd(by: Ending['by']): Promise<void> {
+      const ending = { by, atMs: clock.nowMs() };
+      if (session) await changeAccount(session.token, (account) => ({ ...account, ending }));
+    },
 
-    /** Wipes everything of the user's once `request`, if there is one, has succeeded. */
-    signOutAfter: (request?: () => Promise<unknown>) =>
-      whileEnding(async () => {
-        await request?.();
-        await inTurn(async () => {
-          if (!session) return;
-          const { userId, token } = session;
-          await endSession();
-          await saveAccount({ tokenEnd: endOf(token), state: 'signedOut' });
-          await wipeUser(storage, userId);
-          await follow();
-        });
+    /** The token of a guest whose merge has been asked for, even if that has ended it. */
+    async mergingToken(): Promise<string | null> {
+      const { token, account } = await read();
+      return account?.ending?.by === 'merge' ? token : null;
+    },
+
+    async signIn({ sessionToken, user }: SignedIn): Promise<void> {
+      await looseEnds.run();
+      await inTurn(async () => {
+        await vault.write(sessionToken);
+        await adopt(sessionToken, user);
+      });
+    },
+
+    /** Wipes everything of the user's, also when their sign-in has expired. */
+    signOut: () =>
+      inTurn(async () => {
+        await storage.update<Account>(keys.account, (stored) => stored && signedOut(stored));
+        await follow();
       }),
 
     stop(): void {

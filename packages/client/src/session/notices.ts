@@ -5,6 +5,10 @@ import { openStream } from '../net/stream.ts';
 import type { PushChannel, Unsubscribe } from '../ports.ts';
 import type { SignIn } from '../sync/group-sync.ts';
 
+type Source = 'stream' | 'push';
+
+const TWINS_WITHIN_MS = 60_000;
+
 /** Hears the user's notices wherever they are in the app, and keeps this device's push token registered. */
 export function createNotices(
   { ports, store, emit }: Context,
@@ -15,7 +19,18 @@ export function createNotices(
   let subscriptions: Unsubscribe[] = [];
   let registered: string | null = null;
 
-  function tell(notice: Notice): void {
+  let unpaired: { text: string; source: Source; atMs: number }[] = [];
+
+  /** A notice may come by stream, by push, or by both in either order. It is told once. */
+  function tell(notice: Notice, source: Source): void {
+    const text = `${notice.type} ${notice.groupId} ${notice.body}`;
+    const atMs = ports.clock.nowMs();
+    const twin = unpaired.find(
+      (one) => one.text === text && one.source !== source && atMs - one.atMs < TWINS_WITHIN_MS,
+    );
+    unpaired = unpaired.filter((one) => one !== twin && atMs - one.atMs < TWINS_WITHIN_MS);
+    if (twin) return;
+    unpaired.push({ text, source, atMs });
     emit({ type: 'notice', notice });
     onNews();
   }
@@ -24,7 +39,7 @@ export function createNotices(
     path: streams.user,
     token,
     onMessage(notice) {
-      tell(notice);
+      tell(notice, 'stream');
       if (channel?.name === 'local') channel.show(notice).catch(() => {});
     },
     onRefused: onNews,
@@ -38,8 +53,7 @@ export function createNotices(
       channel = best;
       subscriptions = [
         best.onTokenChange(() => void registration.run()),
-        // While the stream is up it brings the same notice.
-        best.onMessage((notice) => (stream.isOpen() ? onNews() : tell(notice))),
+        best.onMessage((notice) => tell(notice, 'push')),
       ];
     }
     return channel;

@@ -81,13 +81,6 @@ export function createSession(
     notices.register();
   }
 
-  const stopHearingTabs = ports.storage.onOutsideChange((key) => {
-    if (key.startsWith(groupPrefix))
-      group(key.slice(groupPrefix.length))
-        .replica.reload()
-        .catch(() => {});
-  });
-
   return {
     ...signIn,
     list,
@@ -97,6 +90,10 @@ export function createSession(
       await list.load();
       openStoredGroups().catch(() => context.emit({ type: 'storageFailed' }));
       refresh();
+    },
+    /** Takes up a record that another tab has changed. */
+    async reload(key: string): Promise<void> {
+      if (key.startsWith(groupPrefix)) await group(key.slice(groupPrefix.length)).replica.reload();
     },
     wake(): void {
       for (const sync of syncs.values()) sync.wake();
@@ -112,7 +109,6 @@ export function createSession(
     /** Taps that are on their way into storage get there first. */
     async stop(): Promise<void> {
       stopped = true;
-      stopHearingTabs();
       for (const part of [list, notices, profile]) part.stop();
       await Promise.all([...syncs.values()].map(({ replica }) => replica.save()));
       for (const sync of syncs.values()) sync.stop();

@@ -40,5 +40,4 @@ export async function inheritQueues(
         : { ...record, snapshot: { ...record.snapshot, members }, inherited: true },
     );
   }
-  await wipeUser(storage, guestId);
 }

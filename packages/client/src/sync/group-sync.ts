@@ -16,6 +16,8 @@ import { createReplica } from './replica.ts';
 
 /** Between two fetches of one burst of changes. */
 const BURST_REST_MS = 50;
+/** How long the user waits for a queue while the server is known not to answer. */
+const OFFLINE_PATIENCE_MS = 2000;
 
 export interface SignIn {
   userId: string;
@@ -30,7 +32,7 @@ export function createGroupSync(
   groupId: string,
   publish: (state: GroupState) => void,
 ) {
-  const { ports, emit } = context;
+  const { ports, store, emit } = context;
   const params = { id: groupId };
   let status: GroupState['status'] = 'loading';
   let heardVersion = 0;
@@ -55,10 +57,10 @@ export function createGroupSync(
     },
     onEnded({ snapshot }, lostCount) {
       status = 'gone';
-      if (!leaving)
-        emit({ type: 'membershipEnded', groupId, groupName: snapshot.group.name, lostCount });
+      if (leaving) return;
+      emit({ type: 'membershipEnded', groupId, groupName: snapshot.group.name, lostCount });
       // The user may have joined again on another device.
-      if (watched && !leaving) void refresh();
+      void refresh();
     },
   });
   const loaded = replica.reload().catch(() => emit({ type: 'storageFailed' }));
@@ -176,7 +178,10 @@ export function createGroupSync(
     async flush(): Promise<void> {
       await loaded;
       await replica.save();
-      await sender.run();
+      await new Promise<unknown>((resolve) => {
+        void sender.run().then(resolve);
+        if (!store.getState().online) ports.clock.after(OFFLINE_PATIENCE_MS, () => resolve(null));
+      });
     },
     /** After a reconnect or a return to the foreground. */
     wake(): void {
@@ -186,7 +191,7 @@ export function createGroupSync(
     },
     setWatched(watching: boolean): void {
       watched = watching;
-      show();
+      void loaded.then(show);
       if (watching) void refresh();
     },
     /** Ends the membership by the user's own request, of which they need no telling. */
@@ -194,7 +199,10 @@ export function createGroupSync(
       const askedUnder = replica.record()?.membershipId;
       leaving = true;
       try {
-        await request();
+        // After a lost answer, the retry finds the membership already ended.
+        await request().catch((error: unknown) => {
+          if (!isRefusal(error, 'not_a_member')) throw error;
+        });
         await end(askedUnder);
       } finally {
         leaving = false;
