@@ -13,9 +13,6 @@ export interface Box {
 /** One path for each of a drawing's inks, however many tiles it has. */
 export type TilePaths = Record<TileStatus | 'cross' | 'corner', string>;
 
-/** Narrower than this, a tile has no room for a centred mark at its usual size. */
-const FULL_MARK_WIDTH = 16;
-
 export function roundedBox({ x, y, width, height }: Box, radius: number): string {
   const r = Math.min(radius, width / 2, height / 2);
   const turn = (dx: number, dy: number) => `a${r} ${r} 0 0 1 ${dx * r} ${dy * r}`;
@@ -38,7 +35,7 @@ export function tilePaths(
     const inside = { x: x + 0.5, y: y + 0.5, width: width - 1, height: height - 1 };
     paths[status] += roundedBox(outlined ? inside : box, radius);
 
-    const size = width < FULL_MARK_WIDTH ? 4 : 6;
+    const size = Math.min(width, height) < 24 ? 6 : 8;
     const from = `M${x + (width - size) / 2} ${y + (height - size) / 2}`;
     if (status === 'maybe') paths.corner += `${from}h${size}v${size}z`;
     if (status === 'unavailable')

@@ -1,6 +1,12 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useLingui } from '@lingui/react/macro';
-import { windowOf, withoutOverlaps, type Candidate, type Span } from '@tripspan/core';
+import {
+  confirmedSpanOf,
+  windowOf,
+  withoutOverlaps,
+  type Candidate,
+  type Span,
+} from '@tripspan/core';
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,6 +63,8 @@ const SpanList = memo(function SpanList({
     () => (showsAll ? options : options.slice(0, SHORTLIST)),
     [showsAll, options],
   );
+  const confirmed = confirmedSpanOf(snapshot.group);
+  const leadsAnyway = confirmed?.start === ranked[0]?.start && confirmed?.end === ranked[0]?.end;
   const total = options.length;
 
   const renderItem = useMemo(
@@ -103,6 +111,15 @@ const SpanList = memo(function SpanList({
       }}
       ListHeaderComponent={
         <Stack style={styles.header}>
+          {confirmed && !leadsAnyway && (
+            <SpanRow
+              {...{ snapshot, holidays }}
+              span={confirmed}
+              isBest={false}
+              width={width - 2 * space.l}
+              onPress={onOpenSpan}
+            />
+          )}
           <WaitingCard snapshot={snapshot} onNudge={onNudge} />
           <NearMisses ranking={ranking} onEdit={onEdit} />
           {ranked.length > 1 && (

@@ -17,6 +17,7 @@ import { Text } from '../../ui/Text';
 import { space, TOUCH_TARGET } from '../../ui/tokens';
 import { typefaces } from '../../ui/typefaces';
 import { useIsNarrow } from '../../ui/useIsNarrow';
+import { useIsWide } from '../../ui/useIsWide';
 
 interface Props {
   groupId: string;
@@ -25,12 +26,16 @@ interface Props {
   onMenu: () => void;
 }
 
+/** The characters that fit beside the buttons on a phone. */
+const ROOM_FOR_LARGE_NAME = 12;
+
 export function GroupHeader({ groupId, onBack, onInvite, onMenu }: Props) {
   const { t } = useLingui();
   const group = useSnapshot(groupId, ({ group }) => group);
   const memberCount = useSnapshot(groupId, ({ members }) => members.length) ?? 0;
   const answeredCount =
     useSnapshot(groupId, ({ members }) => members.filter(({ answered }) => answered).length) ?? 0;
+  const isWide = useIsWide();
   const isRoomy = !useIsNarrow();
   if (!group) return null;
   const { name, status, tripLength, minHeadcount } = group;
@@ -41,7 +46,11 @@ export function GroupHeader({ groupId, onBack, onInvite, onMenu }: Props) {
         <Inline style={styles.title}>
           <IconButton label={t`Back`} icon={ChevronLeft} onPress={onBack} />
           <Stack grow>
-            <Text level={1} variant={name.length > 20 ? 'heading' : 'title'} numberOfLines={2}>
+            <Text
+              level={1}
+              variant={name.length > ROOM_FOR_LARGE_NAME && !isWide ? 'heading' : 'title'}
+              numberOfLines={2}
+            >
               {name}
             </Text>
           </Stack>

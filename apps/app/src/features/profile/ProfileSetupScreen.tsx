@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useAction } from '../../state/useAction';
 import { useClient, useClientState } from '../../state/useClient';
 import { Button } from '../../ui/Button';
-import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 
 export function ProfileSetupScreen() {
@@ -15,7 +15,8 @@ export function ProfileSetupScreen() {
   const save = useAction(() => client.account.update({ displayName }), { fields: ['displayName'] });
   const signOut = useAction(() => client.auth.signOut());
   return (
-    <Screen header={<Header title={t`What should friends call you?`} />}>
+    <Screen centered>
+      <Text level={1} variant="display">{t`What should friends call you?`}</Text>
       <TextField
         autoFocus
         label={t`Your name`}

@@ -23,10 +23,15 @@ export function Outlook({ outlook, window, lead, width }: Props) {
   const { count } = useColors();
   const step = (width + GAP) / outlook.length;
   const shades = [count[1], count[2], count[3]].map((fill) => ({ fill, path: '' }));
-  [...outlook].map(Number).forEach((level, index) => {
-    const height = LOWEST + (HEIGHT - LOWEST) * (level / 9) ** 2;
+  const levels = [...outlook].map(Number);
+  // In a large group every day is much like the next, so the bars span the levels that occur.
+  const least = Math.min(...levels);
+  const range = Math.max(...levels) - least;
+  levels.forEach((level, index) => {
+    const share = range ? (level - least) / range : level / 9;
+    const height = LOWEST + (HEIGHT - LOWEST) * share;
     const bar = { x: index * step, y: HEIGHT - height, width: step - GAP, height };
-    shades[level >= 8 ? 2 : level >= 6 ? 1 : 0]!.path += roundedBox(bar, 4);
+    shades[Math.round(2 * share)]!.path += roundedBox(bar, 4);
   });
 
   const percent = (days: number) => (100 * days) / spanLength(window);

@@ -29,7 +29,7 @@ export const TripCard = memo(function TripCard({ trip, isPast, width, onOpen }: 
     <Card testID="trip-card" muted={isPast} onPress={() => onOpen(trip.id)} style={styles.card}>
       <Stack>
         <Inline wrap spread style={styles.top}>
-          <Text variant="heading" tone={isPast ? 'secondary' : 'text'} style={styles.name}>
+          <Text variant="heading" tone={isPast ? 'secondary' : 'text'} style={styles.fill}>
             {trip.name}
           </Text>
           <StatusBadge status={trip.status} />
@@ -73,7 +73,7 @@ function Progress({ trip, width }: Pick<Props, 'trip' | 'width'>) {
           <Outlook {...{ outlook, lead, width }} window={windowOf(trip)} />
           <Inline wrap spread style={styles.top}>
             {lead ? (
-              <Text variant="small">
+              <Text variant="small" style={styles.fill}>
                 {lead.qualifies ? t`Best so far` : t`Closest so far`}{' '}
                 <Text variant="smallStrong">{format.span(lead)}</Text>
               </Text>
@@ -97,7 +97,7 @@ function Progress({ trip, width }: Pick<Props, 'trip' | 'width'>) {
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: 10 },
+  card: { flex: 1, minWidth: 0, gap: 10 },
   top: { rowGap: 0 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: typefaces.scaled(120) },
+  fill: { flexGrow: 1, flexShrink: 1, flexBasis: typefaces.scaled(150) },
 });

@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   item: { paddingHorizontal: space.l, paddingTop: space.xs, paddingBottom: space.s },
   past: { paddingVertical: space.m },
   row: { flexDirection: 'row', gap: space.m },
-  cell: { flex: 1, flexDirection: 'row' },
+  cell: { flex: 1, minWidth: 0, flexDirection: 'row' },
 });

@@ -146,7 +146,7 @@ export function TripsScreen({ onOpen, onCreate, onJoin, onProfile, onAddSignIn }
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  action: { minWidth: 120 },
+  action: { minWidth: typefaces.scaled(110) },
   profile: { marginLeft: space.xs, borderRadius: radius.pill },
   banner: { marginHorizontal: space.l, marginBottom: space.s },
   guestText: { flexGrow: 1, flexShrink: 1, flexBasis: typefaces.scaled(260) },
