@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { SignedIn } from '@tripspan/core';
@@ -58,7 +59,7 @@ export type Person = ReturnType<typeof personOf>;
 export async function signIn(
   url: string,
   displayName: string | null,
-  id = crypto.randomUUID().slice(-12),
+  id = randomUUID().slice(-12),
 ): Promise<Person> {
   const person = personOf(
     url,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   addDays,
   dayAt,
@@ -55,7 +56,7 @@ export async function sendMarks(
   const { members } = await snapshotOf(person, group);
   await person.must('POST', `/groups/${group.id}/marks`, {
     membershipId: members.find(({ userId }) => userId === person.id)!.membershipId,
-    clientId: crypto.randomUUID(),
+    clientId: randomUUID(),
     changes: marks.map((mark, seq) => ({ ...mark, seq })),
     ...(done && { answer: { seq: marks.length, window: windowOf(group) } }),
   });
