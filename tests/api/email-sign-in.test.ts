@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
 import { MS_PER_DAY } from '@tripspan/core';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { deleteExpired } from '../../apps/server/src/auth/expiry.ts';
@@ -102,6 +104,20 @@ describe('codes', () => {
     const email = newEmail();
     server.mailbox.refuse(email, smtpCode);
     expect((await start(email)).body).toMatchObject(problem);
+  });
+
+  test('a mail server that never greets is given up on', async () => {
+    const mute = createServer().listen(0, '127.0.0.1');
+    await once(mute, 'listening');
+    const { port } = mute.address() as AddressInfo;
+    const impatient = await startMailServer({
+      SMTP_URL: `smtp://127.0.0.1:${port}`,
+      PROVIDER_TIMEOUT_MS: '100',
+    });
+    onTestFinished(() => (mute.close(), impatient.stop()));
+    expect(
+      (await impatient.nobody.call('POST', '/auth/email/start', { email: newEmail() })).status,
+    ).toBe(503);
   });
 
   test('without a mail server the code goes to the terminal, and the app is told', async () => {

@@ -14,7 +14,7 @@ import type { Behaviour } from '../harness/providers/loopback.ts';
 
 const services = { apns: await startApns(), fcm: await startFcm() };
 const env = { ...services.apns.env, ...services.fcm.env };
-const server = await startMailServer({ ...env, PROVIDER_TIMEOUT_MS: '60000' });
+const server = await startMailServer(env);
 afterAll(async () => {
   for (const service of Object.values(services)) service.stop();
   await server.stop();

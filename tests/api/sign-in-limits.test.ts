@@ -3,7 +3,13 @@ import { newEmail, startMailServer, tripOf, type MailServer } from '../harness/a
 import { apiAs, personOf } from '../harness/api.ts';
 
 let server: MailServer;
-beforeAll(async () => void (server = await startMailServer({ TEST_MODE: '0' })));
+beforeAll(
+  async () =>
+    void (server = await startMailServer({
+      TEST_MODE: '0',
+      CONTACT_EMAIL: 'operator@example.com',
+    })),
+);
 afterAll(() => server.stop());
 
 const from = (address, token?) => apiAs(server.url, token, { 'x-forwarded-for': address });
@@ -61,4 +67,17 @@ test('many strangers together get thirty guesses and twenty mails an hour', asyn
   expect(mails.find(({ status }) => status === 429).body.retryAfterSeconds).toBeLessThanOrEqual(
     3600,
   );
+});
+
+test('wrong invite codes, reports and downloads are limited by account', async () => {
+  const [sam, ana] = [await server.signInByEmail('Sam'), await server.signInByEmail('Ana')];
+  const trip = await tripOf(sam);
+  expect(refused(await times(22, () => sam.call('POST', '/groups/join', { code: 'ZZZZZZ' })))).toBe(
+    2,
+  );
+  expect(
+    refused(await times(7, () => sam.call('POST', `${trip.path}/report`, { message: 'Hello' }))),
+  ).toBe(2);
+  expect(refused(await times(12, () => sam.call('GET', '/users/me/export')))).toBe(2);
+  await ana.must('POST', '/groups/join', { code: trip.inviteCode });
 });

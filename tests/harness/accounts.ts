@@ -22,7 +22,7 @@ export async function startMailServer(env: Env = {}) {
   const mailbox = await startMailbox();
   let aheadMs = 0;
   const server = await startServer({
-    env: { SMTP_URL: mailbox.url, LOG_LEVEL: 'silent', ...env },
+    env: { SMTP_URL: mailbox.url, LOG_LEVEL: 'silent', PROVIDER_TIMEOUT_MS: '60000', ...env },
     now: () => Date.now() + aheadMs,
   });
   const { url, context } = server;

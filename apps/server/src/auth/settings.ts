@@ -4,7 +4,7 @@ import Joi from 'joi';
 
 const APP_ID = 'app.tripspan';
 
-export interface AppleKey {
+interface AppleKey {
   teamId: string;
   keyId: string;
   privateKey: string;
