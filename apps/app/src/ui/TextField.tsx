@@ -1,5 +1,12 @@
-import { useId, type ComponentProps } from 'react';
-import { TextInput } from 'react-native';
+import {
+  useEffect,
+  useId,
+  useImperativeHandle,
+  useRef,
+  type ComponentProps,
+  type ComponentRef,
+} from 'react';
+import { Platform, TextInput } from 'react-native';
 import { FieldNote, type Notes } from './FieldNote';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -13,10 +20,15 @@ interface Props extends ComponentProps<typeof TextInput>, Notes {
   code?: boolean;
 }
 
-export function TextField({ label, hint, error, code, style, ...rest }: Props) {
+export function TextField({ label, hint, error, code, style, autoFocus, ref, ...rest }: Props) {
   const styles = useStyles();
   const colors = useColors();
   const noteId = useId();
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  useImperativeHandle(ref, () => input.current!);
+  // On the web, a key typed before the input's own effects have run is left behind the caret: "amS".
+  const focusesLate = autoFocus && Platform.OS === 'web';
+  useEffect(() => void (focusesLate && input.current?.focus()), [focusesLate]);
   const described = {
     'aria-invalid': Boolean(error),
     'aria-describedby': error || hint ? noteId : undefined,
@@ -27,6 +39,8 @@ export function TextField({ label, hint, error, code, style, ...rest }: Props) {
         {label}
       </Text>
       <TextInput
+        ref={input}
+        autoFocus={autoFocus && !focusesLate}
         aria-label={label}
         placeholderTextColor={colors.secondary}
         cursorColor={colors.accent}
