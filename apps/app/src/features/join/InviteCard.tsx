@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { windowOf, type InvitePreview } from '@tripspan/core';
+import type { InvitePreview } from '@tripspan/core';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +28,8 @@ const STEP = TILE + space.xs;
 export function InviteCard({ preview }: { preview: InvitePreview | null }) {
   const { t } = useLingui();
   const format = useDateFormat();
-  const dates = preview && format.span(windowOf(preview));
+  const first = preview ? format.day(preview.windowStart) : '';
+  const last = preview ? format.day(preview.windowEnd) : '';
   const length = preview?.tripLength ?? 0;
   const members = preview?.memberCount ?? 0;
   return (
@@ -47,8 +48,8 @@ export function InviteCard({ preview }: { preview: InvitePreview | null }) {
           {preview?.name ?? t`a trip`}
         </Text>
         <Text tone="secondary">
-          {dates
-            ? t`${plural(length, { one: '# day', other: '# days' })} in ${dates} · ${plural(members, { one: '# has joined', other: '# have joined' })}`
+          {preview
+            ? t`${plural(length, { one: '# day', other: '# days' })} between ${first} and ${last} · ${plural(members, { one: '# has joined', other: '# have joined' })}`
             : '\u00A0'}
         </Text>
       </Stack>

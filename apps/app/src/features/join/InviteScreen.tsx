@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
+import { useIsWide } from '../../ui/useIsWide';
 import { DeadInvite, InviteCard } from './InviteCard';
 import { useInvitePreview } from './useInvitePreview';
 
@@ -24,6 +25,7 @@ interface Props {
 export function InviteScreen({ code, secret, onJoined, onSignIn }: Props) {
   const { t } = useLingui();
   const client = useClient();
+  const isWide = useIsWide();
   const failureText = useFailureText();
   const { inviteLink, preview, isDead } = useInvitePreview(code, secret);
   const [displayName, setDisplayName] = useState('');
@@ -69,12 +71,12 @@ export function InviteScreen({ code, secret, onJoined, onSignIn }: Props) {
   }
 
   return (
-    <Screen>
+    <Screen centered={isWide}>
       <InviteCard preview={preview} />
       <TextField
         autoFocus
         label={t`Your name`}
-        hint={t`Next, cross out the days you can’t go. No account needed.`}
+        hint={t`No account needed.`}
         error={join.errors.displayName}
         value={displayName}
         onChangeText={(typed) => {

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { Refusal, type Invite } from '@tripspan/core';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../state/OfflineBanner';
 import { useAction } from '../../state/useAction';
 import { useClient, useClientState, useUser } from '../../state/useClient';
@@ -58,15 +59,12 @@ function ByCode({ code, onJoined, onBack }: Omit<Required<Props>, 'secret'>) {
   function onChangeText(text: string) {
     const { code, secret } = inviteIn(text);
     const wasPasted = text.length - typed.shown.length > 1;
-    setTyped({ shown: wasPasted && code.length < text.length ? code : text, secret });
+    setTyped({ shown: wasPasted ? code : text, secret });
     join.clearRefusal();
   }
 
   return (
-    <Screen
-      header={<Header title={t`Join a trip`} onBack={onBack} />}
-      footer={<Button grow label={t`Join`} pending={join.pending} onPress={submit} />}
-    >
+    <Screen header={<Header title={t`Join a trip`} onBack={onBack} />}>
       <OfflineBanner />
       <TextField
         code
@@ -75,6 +73,7 @@ function ByCode({ code, onJoined, onBack }: Omit<Required<Props>, 'secret'>) {
         hint={t`Type the six characters, or paste the link or the whole message.`}
         error={join.refusal}
         value={typed.shown}
+        style={Platform.OS === 'web' && styles.code}
         onChangeText={onChangeText}
         onSubmitEditing={submit}
         submitBehavior="submit"
@@ -83,6 +82,7 @@ function ByCode({ code, onJoined, onBack }: Omit<Required<Props>, 'secret'>) {
         autoCorrect={false}
         returnKeyType="go"
       />
+      <Button label={t`Join`} pending={join.pending} onPress={submit} />
     </Screen>
   );
 }
@@ -125,3 +125,6 @@ function ByLink({ code, secret, onJoined, onBack }: Required<Props>) {
     </Screen>
   );
 }
+
+// A phone's keyboard types capitals by itself.
+const styles = StyleSheet.create({ code: { textTransform: 'uppercase' } });

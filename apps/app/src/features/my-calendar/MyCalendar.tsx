@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { markableSpan, type Span } from '@tripspan/core';
-import { lazy, Suspense, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { lazyPart } from '../../state/lazy-part';
 import { useClientState, useToday } from '../../state/useClient';
 import { Legend } from '../../trip/Legend';
 import { Button } from '../../ui/Button';
@@ -13,9 +14,9 @@ import { RibbonContext } from './grid/MonthRibbon';
 import { useBrush } from './painting/useBrush';
 import { useLead } from './useLead';
 
-const QuickFill = lazy(async () => ({
-  default: (await import('./quick-fill/QuickFill')).QuickFill,
-}));
+const QuickFill = lazyPart(async () => (await import('./quick-fill/QuickFill')).QuickFill, {
+  quietly: true,
+});
 
 interface Props {
   groupId: string;
@@ -46,7 +47,12 @@ function Pane({ groupId, window, onOpenParty, onOpenBest }: Props & { window: Sp
         <Inline wrap spread style={styles.toolbar}>
           <Legend />
           {markable && (
-            <Button kind="pill" label={t`Quick fill`} onPress={() => setFilling(true)} />
+            <Button
+              kind="pill"
+              label={t`Quick fill`}
+              onPressIn={QuickFill.prefetch}
+              onPress={() => setFilling(true)}
+            />
           )}
         </Inline>
         <WithRibbon groupId={groupId}>
@@ -54,14 +60,13 @@ function Pane({ groupId, window, onOpenParty, onOpenBest }: Props & { window: Sp
         </WithRibbon>
         <CalendarFooter {...{ groupId, markable, brush, onOpenBest }} />
       </ScrollView>
-      <Suspense>
-        {isFilling && markable && (
-          <QuickFill
-            {...{ groupId, markable, brush, onOpenParty }}
-            onClose={() => setFilling(false)}
-          />
-        )}
-      </Suspense>
+
+      {isFilling && markable && (
+        <QuickFill
+          {...{ groupId, markable, brush, onOpenParty }}
+          onClose={() => setFilling(false)}
+        />
+      )}
     </>
   );
 }
@@ -73,8 +78,9 @@ function WithRibbon({ groupId, children }: { groupId: string; children: ReactNod
 const styles = StyleSheet.create({
   pane: { flexGrow: 1 },
   toolbar: {
-    minHeight: TOUCH_TARGET + 2 * space.s,
+    minHeight: TOUCH_TARGET + space.m,
     paddingHorizontal: space.l,
-    paddingVertical: space.s,
+    paddingTop: space.s,
+    paddingBottom: space.xs,
   },
 });

@@ -2,8 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { confirmedSpanOf, LIMITS, spanCovers, windowOf, type Group } from '@tripspan/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState, type ComponentRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { useAction } from '../../state/useAction';
 import { useClient, useOnline, useToday } from '../../state/useClient';
 import { useFailureText } from '../../state/useFailureText';
@@ -51,6 +51,8 @@ export function TripForm({ group, onSaved, onBack }: Props) {
   const [asksToReset, setAsksToReset] = useState(false);
   const [savedId, setSavedId] = useState<string | null>(null);
 
+  const nameField = useRef<ComponentRef<typeof TextInput>>(null);
+
   const changes = changesBetween(initial, draft);
   const hasChanges = Object.keys(changes).length > 0;
   const problems = problemsOf(draft, today, group && initial);
@@ -77,6 +79,7 @@ export function TripForm({ group, onSaved, onBack }: Props) {
 
   function submit() {
     setTried(true);
+    if (problems.some(({ field }) => field === 'name')) nameField.current?.focus();
     if (problems.length > 0) return;
     if (lostDates) setAsksToReset(true);
     else save.run();
@@ -107,6 +110,7 @@ export function TripForm({ group, onSaved, onBack }: Props) {
       }
     >
       <TextField
+        ref={nameField}
         autoFocus={!group}
         label={t`Trip name`}
         placeholder={t`Ski week, Lisbon, cousins’ reunion…`}

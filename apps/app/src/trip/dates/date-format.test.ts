@@ -21,7 +21,7 @@ test('a month is a word even where its short form is a number', () => {
 test.each([
   ['2027-03-27', '2027-04-02', '27 Mar – 2 Apr'],
   ['2027-04-03', '2027-04-03', '3 Apr'],
-  ['2027-12-27', '2028-01-03', '27 Dec – 3 Jan 2028'],
+  ['2027-12-27', '2028-01-03', '27 Dec 2027 – 3 Jan 2028'],
   ['2028-03-27', '2028-04-02', '27 Mar – 2 Apr 2028'],
 ])('%s to %s names the year only when it is another', (start, end, expected) => {
   expect(createDateFormat('en-GB', '2027').span({ start, end })).toBe(expected);

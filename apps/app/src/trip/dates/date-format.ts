@@ -69,8 +69,10 @@ export function createDateFormat(locale: string, thisYear: string): DateFormat {
         return `${format(start, withMonth)} – ${format(end, withoutMonth)}`;
       }
     }
-    const sameYear = start.slice(0, 4) === end.slice(0, 4);
-    return `${sameYear ? format(start, withMonth) : dated(start, weekday)} – ${dated(end, weekday)}`;
+    if (start.slice(0, 4) === end.slice(0, 4))
+      return `${format(start, withMonth)} – ${dated(end, weekday)}`;
+    const withYear: Options = { ...withMonth, year: 'numeric' };
+    return `${format(start, withYear)} – ${format(end, withYear)}`;
   }
 
   return {

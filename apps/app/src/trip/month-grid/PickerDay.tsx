@@ -1,5 +1,5 @@
 import { spanHas, type Day, type Span } from '@tripspan/core';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
@@ -24,7 +24,7 @@ export function PickerDay({ day, label, chosen, isToday, isTabStop, ...button }:
   const isFirst = day === chosen?.start;
   const isLast = day === chosen?.end;
   const isEnd = isFirst || isLast;
-  const pressed: object = { 'aria-pressed': isChosen, accessibilityState: { selected: isChosen } };
+  const pressed: object = { [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: isChosen };
   return (
     <Touchable
       {...button}

@@ -2,12 +2,11 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { addDays, dayInTheWay, sharedSpan, type Day, type Span } from '@tripspan/core';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Lock from 'lucide-react-native/icons/lock';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useClient, useClientState, useOnline, useUser } from '../../../state/useClient';
+import { useClientState, useOnline, useUser } from '../../../state/useClient';
 import { useDateFormat } from '../../../trip/dates/useDateFormat';
 import { useRanking } from '../../../trip/useRanking';
 import { ownMember } from '../own-marks';
@@ -23,7 +22,6 @@ interface Props {
 export function Advice({ groupId, markable }: Props) {
   const { t } = useLingui();
   const format = useDateFormat();
-  const { marks } = useClient();
   const change = useBulkChange(groupId);
   const online = useOnline();
   const unsent = useClientState(({ groups }) => (online ? 0 : (groups[groupId]?.unsentCount ?? 0)));
@@ -61,15 +59,8 @@ export function Advice({ groupId, markable }: Props) {
     );
   }
 
-  return isAnswered ? (
-    <Strip
-      icon={CircleCheck}
-      text={t`Your answer is in. You can still change any day.`}
-      action={{ label: t`Not done yet`, onPress: () => marks.setAnswered(groupId, false) }}
-    />
-  ) : (
-    <Strip icon={Pointer} text={t`Tap the days you can’t go, or hold and drag.`} />
-  );
+  if (isAnswered) return null;
+  return <Strip icon={Pointer} text={t`Tap the days you can’t go, or hold and drag.`} />;
 }
 
 function useDayInTheWay(groupId: string): Day | null {

@@ -7,7 +7,7 @@ import { haptics } from '../../../platform/haptics';
 import { useClient, useClientState } from '../../../state/useClient';
 import { Button } from '../../../ui/Button';
 import { Footer } from '../../../ui/Footer';
-import { hideToast } from '../../../ui/toast';
+import { hideToast, showToast } from '../../../ui/toast';
 import { ownMember } from '../own-marks';
 import type { Brush } from '../painting/brush';
 import { Advice } from './Advice';
@@ -33,8 +33,12 @@ export function CalendarFooter({ groupId, markable, brush, onOpenBest }: Props) 
 
   function toggleAnswer() {
     marks.setAnswered(groupId, !isAnswered);
-    hideToast();
-    if (!isAnswered) haptics.success();
+    if (isAnswered) return hideToast();
+    haptics.success();
+    showToast({
+      text: t`Your answer is in. You can still change any day.`,
+      action: { label: t`Undo`, onPress: () => marks.setAnswered(groupId, false) },
+    });
   }
 
   return (

@@ -1,7 +1,9 @@
 import { useMemo, useState, type ComponentProps } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { usePreferences } from '../../../state/usePreferences';
 import { WeekdayHeader } from '../../../trip/month-grid/WeekdayHeader';
+import { makeStyles } from '../../../ui/theme';
+import { space } from '../../../ui/tokens';
 import { useTextScale } from '../../../ui/useTextScale';
 import { metricsFor } from './layout';
 import { MonthList } from './MonthList';
@@ -11,6 +13,7 @@ type Props = Omit<ComponentProps<typeof MonthList>, 'metrics' | 'height'>;
 /** Measures its room, from which the months work out all their sizes. */
 export function CalendarGrid(props: Props) {
   const { weekStart } = usePreferences();
+  const styles = useStyles();
   const textScale = useTextScale();
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const metrics = useMemo(() => metricsFor(room.width, textScale), [room.width, textScale]);
@@ -22,7 +25,7 @@ export function CalendarGrid(props: Props) {
 
   return (
     <>
-      <View style={{ paddingHorizontal: metrics.margin }}>
+      <View style={[styles.header, { paddingHorizontal: metrics.margin }]}>
         <WeekdayHeader weekStart={weekStart} />
       </View>
       <View onLayout={onLayout} style={styles.room}>
@@ -32,5 +35,8 @@ export function CalendarGrid(props: Props) {
   );
 }
 
-// Its height is the least that it takes; with less room, the whole pane scrolls.
-const styles = StyleSheet.create({ room: { height: 200, flexGrow: 1, marginTop: 2 } });
+const useStyles = makeStyles((colors) => ({
+  header: { paddingBottom: space.xs, borderBottomWidth: 1, borderBottomColor: colors.line },
+  // Its height is the least that it takes; with less room, the whole pane scrolls.
+  room: { height: 200, flexGrow: 1 },
+}));

@@ -49,7 +49,7 @@ export function metricsFor(width: number, textScale: number): Metrics {
     margin: (width - 7 * cellWidth) / 2,
     cellWidth,
     rowHeight: Math.round(Math.max(30 + 24 * textScale, cellWidth * 0.82)),
-    headingHeight: Math.round(25 * textScale) + space.s,
+    headingHeight: Math.round(25 * textScale) + space.m,
     holidayHeight: Math.round(20 * textScale),
   };
 }
@@ -63,13 +63,16 @@ export function layOut(
   const allHolidays = [...(holidayNames ?? [])].map(([date, name]) => ({ date, name }));
   let bottom = 0;
   const months = monthsOf(window).map((span) => {
-    const weeks = weeksOf(span, weekStart);
-    const holidays = allHolidays.filter(({ date }) => spanHas(span, date));
+    // Weeks that end before the window would only push its first day down.
+    const weeks = weeksOf(span, weekStart).filter((week) =>
+      week.some((day) => day && day >= window.start),
+    );
+    const holidays = allHolidays.filter(({ date }) => spanHas(span, date) && spanHas(window, date));
     const height =
       metrics.headingHeight +
       weeks.length * metrics.rowHeight +
       holidays.length * metrics.holidayHeight +
-      space.l;
+      space.s;
     bottom += height;
     return { span, weeks, holidays, top: bottom - height, height };
   });
@@ -87,9 +90,7 @@ export function dayAt(layout: Layout, x: number, y: number): { day: Day; isExact
   const row = Math.floor((y - top - headingHeight) / rowHeight);
   const column = Math.floor((x - margin) / cellWidth);
   const cell = row * 7 + Math.max(0, Math.min(6, column));
-  const day = nearestDayIn(
-    span,
-    addDays(span.start, cell - columnOf(span.start, layout.weekStart)),
-  );
+  const first = weeks[0]!.find((day) => day !== null)!;
+  const day = nearestDayIn(span, addDays(first, cell - columnOf(first, layout.weekStart)));
   return { day, isExact: weeks[row]?.[column] === day };
 }

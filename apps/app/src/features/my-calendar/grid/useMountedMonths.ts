@@ -23,7 +23,7 @@ export function useMountedMonths(count: number, inViewAtFirst: [first: number, l
 
   return {
     isMounted: (index: number) => first <= index && index <= last,
-    mount(index: number) {
+    mount: (index: number) => {
       if (first <= index && index <= last) return;
       setRange(([from, to]) => [Math.min(from, index), Math.max(to, index)]);
     },

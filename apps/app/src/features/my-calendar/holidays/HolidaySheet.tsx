@@ -116,7 +116,7 @@ function Regions({ country, onBack }: { country: HolidayPlace; onBack: () => voi
   return (
     <>
       <Banner
-        text={t`Showing the holidays of ${countryName}`}
+        text={t`Now showing: ${countryName}`}
         action={{ label: t`Change`, onPress: onBack }}
       />
       {!regions && <NotLoaded {...loading} />}

@@ -102,7 +102,7 @@ export function ImportPreview({ groupId, markable, reading, onApply, onRestart, 
       />
       <ProposalList
         {...list}
-        title={t`Birthdays and anniversaries, left out unless you pick them`}
+        title={t`Birthdays and anniversaries`}
         proposals={proposals.filter(({ kind }) => kind === 'birthday')}
       />
       {meetings.length > 0 && (

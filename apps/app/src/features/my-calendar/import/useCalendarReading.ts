@@ -41,7 +41,7 @@ export function useCalendarReading(span: Span) {
   return {
     state,
     read,
-    reset() {
+    reset: () => {
       latestRun.current++;
       setState({ stage: 'choosing' });
     },

@@ -8,6 +8,7 @@ import {
   type MarkChange,
 } from '@tripspan/core';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useClient } from '../../../state/useClient';
 import { usePreferences } from '../../../state/usePreferences';
 import { useDateFormat } from '../../../trip/dates/useDateFormat';
@@ -18,6 +19,7 @@ import { Chip } from '../../../ui/Chip';
 import { Sheet } from '../../../ui/Sheet';
 import { Inline, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
+import { space } from '../../../ui/tokens';
 import { ownMarks } from '../own-marks';
 import type { PageProps } from './page';
 
@@ -25,6 +27,8 @@ const STATUSES = ['unavailable', 'maybe', 'free'] as const;
 
 interface Choice {
   label: string;
+  /** Shown in place of the label, which is still spoken. */
+  short?: string;
   fill: (status: MarkChange['status']) => MarkChange[];
 }
 
@@ -33,6 +37,7 @@ export function WeekdaysSheet(page: PageProps) {
   const format = useDateFormat();
   const choices = weekdaysFrom(usePreferences().weekStart).map((weekday): Choice => ({
     label: format.weekday(weekday),
+    short: format.weekday(weekday, 'short'),
     fill: (status) => fillWeekdays(page.markable, [weekday], status),
   }));
   return <PatternSheet {...page} title={t`Certain weekdays`} choices={choices} />;
@@ -72,11 +77,13 @@ function PatternSheet(props: PageProps & { title: string; choices: Choice[] }) {
       onClose={onClose}
       footer={<Button grow label={t`Apply`} disabled={picked.length === 0} onPress={apply} />}
     >
-      <Inline wrap role="group" aria-label={title}>
-        {choices.map(({ label }) => (
+      <Inline wrap gap="xs" role="group" aria-label={title}>
+        {choices.map(({ label, short }) => (
           <Chip
             key={label}
-            label={label}
+            label={short ?? label}
+            aria-label={label}
+            style={short ? styles.weekday : styles.month}
             selected={picked.includes(label)}
             onPress={() => toggle(label)}
           />
@@ -105,3 +112,8 @@ function PatternSheet(props: PageProps & { title: string; choices: Choice[] }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  weekday: { flexGrow: 1, paddingHorizontal: space.xs },
+  month: { flexGrow: 1, minWidth: '45%' },
+});

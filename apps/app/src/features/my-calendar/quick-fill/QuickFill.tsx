@@ -10,7 +10,8 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Flag from 'lucide-react-native/icons/flag';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Users from 'lucide-react-native/icons/users';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
+import { lazyPart } from '../../../state/lazy-part';
 import { Button } from '../../../ui/Button';
 import { Row, RowGroup } from '../../../ui/Row';
 import { Sheet } from '../../../ui/Sheet';
@@ -21,9 +22,9 @@ import { useBulkChange } from '../useBulkChange';
 import { CopySheet } from './CopySheet';
 import { MonthsSheet, WeekdaysSheet } from './PatternSheets';
 
-const ImportSheet = lazy(async () => ({
-  default: (await import('../import/ImportSheet')).ImportSheet,
-}));
+const ImportSheet = lazyPart(async () => (await import('../import/ImportSheet')).ImportSheet, {
+  quietly: true,
+});
 
 const PAGES = {
   weekdays: WeekdaysSheet,
@@ -62,11 +63,7 @@ export function QuickFill({ groupId, markable, brush, onOpenParty, onClose }: Pr
 
   if (page) {
     const Page = PAGES[page];
-    return (
-      <Suspense>
-        <Page groupId={groupId} markable={markable} onApply={apply} onClose={onClose} />
-      </Suspense>
-    );
+    return <Page groupId={groupId} markable={markable} onApply={apply} onClose={onClose} />;
   }
 
   return (
