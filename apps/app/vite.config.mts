@@ -35,7 +35,7 @@ const precompress = (): Plugin => ({
 });
 
 const installable = VitePWA({
-  registerType: 'autoUpdate',
+  registerType: 'prompt',
   injectRegister: false,
   manifest: {
     name: 'Tripspan',
@@ -55,7 +55,6 @@ const installable = VitePWA({
     navigateFallbackAllowlist: [/^\/($|\?|trips|join|profile|sign-in)/],
     importScripts: ['/notification-click.js'],
     clientsClaim: true,
-    skipWaiting: true,
   },
 });
 
@@ -91,7 +90,7 @@ export default defineConfig(({ command }) => ({
   server: {
     proxy: {
       [`^/(${[...apiRoots, 'privacy', 'terms', 'delete-account'].join('|')})\\b`]: {
-        target: process.env.API_URL,
+        target: process.env.API_URL ?? 'http://127.0.0.1:4280',
         ws: true,
       },
     },
