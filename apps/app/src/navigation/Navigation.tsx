@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import {
   createNavigationContainerRef,
   DefaultTheme,
@@ -5,9 +6,11 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Platform } from 'react-native';
 import { links } from '../platform/links';
+import { Broken } from '../state/Broken';
 import { useClient } from '../state/useClient';
 import { useColors } from '../ui/theme';
 import { useReducedMotion } from '../ui/useReducedMotion';
@@ -55,7 +58,17 @@ function open(path: string): void {
 
 const tripPath = (groupId: string) => pathOf({ name: 'Trip', params: { groupId } });
 
+function BrokenScreen({ resetErrorBoundary }: FallbackProps) {
+  return <Broken onRetry={() => resetErrorBoundary()} />;
+}
+
+/** A screen that fails leaves the others, and the sending of marks, alive. */
+const screenLayout = ({ children }: { children: ReactElement }) => (
+  <ErrorBoundary FallbackComponent={BrokenScreen}>{children}</ErrorBoundary>
+);
+
 export function Navigation({ initialPath }: { initialPath: string | null }) {
+  const { t } = useLingui();
   const { store } = useClient();
   const { page } = useColors();
   const animation = useReducedMotion() ? 'none' : 'default';
@@ -66,8 +79,12 @@ export function Navigation({ initialPath }: { initialPath: string | null }) {
 
   useEffect(() => links.onPath(open), []);
   useEffect(
-    // Whoever signs in next starts from their own list.
-    () => store.subscribe(({ user }, before) => before.user && !user && open('/')),
+    // After signing out in Profile, whoever comes next starts from their own list. A sign-in that
+    // ends anywhere else has expired, and its user wants to go on where they were.
+    () =>
+      store.subscribe(({ user }, before) => {
+        if (before.user && !user && isShowing(pathOf({ name: 'Profile' }))) open('/');
+      }),
     [store],
   );
   useClientEvents({
@@ -82,19 +99,26 @@ export function Navigation({ initialPath }: { initialPath: string | null }) {
       linking={addressBar}
       {...{ theme, documentTitle }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false, animation }}
+      >
         <Stack.Screen name="Trips" component={TripsRoute} />
-        <Stack.Screen name="NewTrip" component={NewTripRoute} />
+        <Stack.Screen name="NewTrip" component={NewTripRoute} options={{ title: t`New trip` }} />
         {/* A swipe from anywhere but the edge belongs to the grids. */}
         <Stack.Screen
           name="Trip"
           component={TripRoute}
           options={{ fullScreenGestureEnabled: false }}
         />
-        <Stack.Screen name="EditTrip" component={EditTripRoute} />
-        <Stack.Screen name="Join" component={JoinRoute} />
-        <Stack.Screen name="Profile" component={ProfileRoute} />
-        <Stack.Screen name="AddSignIn" component={AddSignInRoute} />
+        <Stack.Screen name="EditTrip" component={EditTripRoute} options={{ title: t`Edit trip` }} />
+        <Stack.Screen name="Join" component={JoinRoute} options={{ title: t`Join a trip` }} />
+        <Stack.Screen name="Profile" component={ProfileRoute} options={{ title: t`Profile` }} />
+        <Stack.Screen
+          name="AddSignIn"
+          component={AddSignInRoute}
+          options={{ title: t`Add a sign-in` }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

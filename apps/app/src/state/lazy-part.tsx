@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState, type ComponentType } from 'react';
-import { useOnline } from './useClient';
 import { Loading } from '../ui/Loading';
 import { showToast } from '../ui/toast';
+import { Broken } from './Broken';
+import { useOnline } from './useClient';
 
 /**
  * A component in a chunk of its own. Unlike `lazy`, it shows as soon as its chunk is here: React
@@ -19,18 +20,23 @@ export function lazyPart<Props extends object>(
     const { t } = useLingui();
     const online = useOnline();
     const [Loaded, setLoaded] = useState(() => fetched);
+    const [failed, setFailed] = useState(false);
     useEffect(() => {
       if (Loaded) return;
       load().then(
         () => setLoaded(() => fetched),
-        () =>
-          showToast({
-            kind: 'error',
-            text: t`Part of the app didn’t load. Connect, then reload the page.`,
-          }),
+        () => {
+          setFailed(true);
+          const text = t`Part of the app didn’t load. Connect, then reload the page.`;
+          if (quietly) showToast({ kind: 'error', text });
+        },
       );
     }, [Loaded, online, t]);
-    return Loaded ? <Loaded {...props} /> : !quietly && <Loading />;
+
+    if (Loaded) return <Loaded {...props} />;
+    if (quietly) return null;
+    // Only a browser fetches chunks, and it may remember a failed one until the page is reloaded.
+    return failed ? <Broken onRetry={online ? () => location.reload() : undefined} /> : <Loading />;
   }
 
   // A chunk that fails to come early is reported when it is needed.
