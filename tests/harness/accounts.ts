@@ -58,7 +58,11 @@ export async function startMailServer(env: Env = {}) {
     /** Moves the clock on until the test ends. */
     skipAhead(ms: number) {
       aheadMs += ms;
-      onTestFinished(() => void (aheadMs = 0));
+      onTestFinished(async () => {
+        // A row written ahead would not be due once the clock is back.
+        await eventually(outbox).toEqual([]);
+        aheadMs = 0;
+      });
       context.bus.publish({ type: 'outboxWork' });
     },
     /** Waits until a failed attempt is back in the outbox, and gives its row with the wait that was set. */
