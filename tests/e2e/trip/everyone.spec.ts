@@ -141,6 +141,20 @@ test('a hidden tab holds still during taps, and catches up when it is shown', as
   await expect(firstRow).toContainText('Tue 2 – Thu 4 Mar');
 });
 
+test('the grid follows the best dates until it is scrolled', async ({ server, open }) => {
+  const trip = await skiWeek(server.url, { windowEnd: '2027-04-30' });
+  const tab = await openTab(await open(trip.path, { as: trip.sam }), 'Everyone');
+  await expect(button(tab, /^Monday 1 March/)).toBeInViewport();
+  await trip.answer(trip.ben, [3, 6, 9, 12, 15, 18, 21]);
+  await expect(button(tab, /^Monday 22 March/)).toBeInViewport();
+
+  await button(tab, 'Next month').click();
+  await expect(tab.getByRole('heading')).toHaveText('April 2027');
+  await trip.answer(trip.ben, [3], null);
+  await expect(tab.getByRole('status')).toContainText('Mon 1 – Wed 3 Mar');
+  await expect(button(tab, /^Thursday 1 April/)).toBeInViewport();
+});
+
 test('a wide screen shows the ranking change beside the calendar', async ({ server, open }) => {
   const trip = await skiWeek(server.url);
   const page = await open(trip.path, { as: trip.sam, ...LAPTOP });

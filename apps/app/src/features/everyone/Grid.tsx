@@ -68,7 +68,7 @@ export function Grid({ snapshot, picked, width, onPick, onOpenMember }: Props) {
   const viewport = width - nameWidth;
   const { scroller, openingX, contentWidth, onScroll, blocks, monthBar } = useDayScroll({
     window: windowOf(group),
-    opening: picked,
+    followed: picked,
     columnWidth,
     viewport,
   });

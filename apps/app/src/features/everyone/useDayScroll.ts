@@ -14,14 +14,14 @@ import { BLOCK_COLUMNS, blocksAround } from './grid-metrics';
 
 interface Options {
   window: Span;
-  /** What should be in view at first. */
-  opening: Span | undefined;
+  /** What is kept in view until the user scrolls. */
+  followed: Span | undefined;
   columnWidth: number;
   viewport: number;
 }
 
 /** The grid's sideways position. It renders again only for a new month, block or end. */
-export function useDayScroll({ window, opening, columnWidth, viewport }: Options) {
+export function useDayScroll({ window, followed, columnWidth, viewport }: Options) {
   const columns = spanLength(window);
   const contentWidth = columns * columnWidth + space.l;
   const furthest = Math.max(0, contentWidth - viewport);
@@ -37,10 +37,11 @@ export function useDayScroll({ window, opening, columnWidth, viewport }: Options
     endX: x > furthest - 1 ? furthest : null,
   });
 
-  const [openingX] = useState(() => {
-    const fits = !opening || (daysBetween(window.start, opening.end) + 1) * columnWidth <= viewport;
-    return fits ? 0 : xOf(addDays(opening.start, -1));
-  });
+  const endsInFirstScreen =
+    !followed || (daysBetween(window.start, followed.end) + 1) * columnWidth <= viewport;
+  const followedX = endsInFirstScreen ? 0 : xOf(addDays(followed.start, -1));
+
+  const [openingX] = useState(followedX);
   const [place, setPlace] = useState(() => placeAt(openingX));
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const x = useRef(openingX);
@@ -54,8 +55,15 @@ export function useDayScroll({ window, opening, columnWidth, viewport }: Options
     if (changed) startTransition(() => setPlace(next));
   }
 
-  // Browsers have no initial offset.
-  useLayoutEffect(() => scroller.current?.scrollTo({ x: x.current, animated: false }), []);
+  const placedX = useRef(openingX);
+  useLayoutEffect(() => {
+    const userHasScrolled = Math.abs(x.current - placedX.current) > 1;
+    if (userHasScrolled) return;
+    // A span that starts in view stays where it is, so that the grid never moves under a tap.
+    const shift = followedX - placedX.current;
+    if (shift < -columnWidth || shift > viewport - columnWidth) placedX.current = followedX;
+    scroller.current?.scrollTo({ x: placedX.current, animated: false });
+  }, [followedX, columnWidth, viewport]);
 
   const blockCount = Math.ceil(columns / BLOCK_COLUMNS);
   return {
