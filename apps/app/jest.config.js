@@ -14,6 +14,7 @@ const VENDORS = {
   'react-native-localize': 'localize',
   'react-native-notify-kit': 'notify-kit',
   'react-native-pager-view': 'pager-view',
+  'react-native-safe-area-context': 'safe-area',
   'react-native-share': 'share',
 };
 
@@ -28,6 +29,7 @@ const NEED_BABEL = [
   'immer',
   'lucide-react-native',
   'standard-navigation',
+  'pure-rand',
   'uqr',
 ];
 
@@ -40,12 +42,17 @@ const project = (platform) => ({
   haste: { ...preset.haste, defaultPlatform: platform },
   cacheDirectory: '<rootDir>/../../.cache/jest',
   // Babel would not look for the app's configuration from the workspace's root.
-  transform: { '\\.(m?js|tsx?)$': ['babel-jest', { cwd: __dirname }] },
+  transform: {
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      { cwd: __dirname, plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
+  },
   transformIgnorePatterns: [`node_modules/(?!(${NEED_BABEL.join('|')})/)`],
   moduleNameMapper: Object.fromEntries(
     Object.entries(VENDORS).map(([name, file]) => [`^${name}$`, `<rootDir>/jest/vendors/${file}`]),
   ),
-  setupFiles: ['<rootDir>/jest/support/phone.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest/support/phone.js'],
   clearMocks: true,
 });
 

@@ -1,0 +1,134 @@
+import { pick } from '@react-native-documents/picker';
+import { screen } from '@testing-library/react-native/pure';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
+import FileShare from 'react-native-share';
+import { apiAs, personOf } from '../../../../tests/harness/api.ts';
+import { seedTrip, snapshotOf } from '../../../../tests/harness/seed.ts';
+import { ports } from '../../src/state/ports';
+import {
+  closeSheet,
+  eventually,
+  find,
+  launch,
+  onAPhone,
+  press,
+  see,
+  sheets,
+  signInByEmail,
+  type,
+} from '../support/app';
+
+const world = onAPhone();
+
+/** The app, signed in as the owner of a trip of six, and on that trip. */
+async function openTrip() {
+  await launch();
+  await signInByEmail(world, `${Date.now()}@example.com`, 'Sam');
+  await see('No trips yet');
+  const token = await ports.vault.read();
+  const { id } = await apiAs(world.url, token).must('GET', '/users/me');
+  const people = [personOf(world.url, { sessionToken: token, user: { id } })];
+  const trip = await seedTrip(world.url, {
+    people,
+    members: 6,
+    days: 40,
+    marked: 0.1,
+    answered: 3,
+  });
+  Linking.addEventListener.mock.lastCall[1]({
+    url: `https://trips.example.com/trips/${trip.group.id}`,
+  });
+  await see('Ski week');
+  return trip;
+}
+
+/** Opens a sheet by the buttons that lead to it, and leaves by the system's Back. */
+async function visit(title, ...buttons) {
+  for (const name of buttons) await press(name);
+  await find('heading', title);
+  for (let presses = 0; sheets().length > 0 && presses < 3; presses++) await closeSheet();
+  expect(sheets()).toHaveLength(0);
+}
+
+const goBack = () =>
+  Platform.OS === 'android' ? DeviceEventEmitter.emit('hardwareBackPress') : press('Back');
+
+test('a trip’s tabs and sheets', async () => {
+  await openTrip();
+
+  for (const page of [
+    'Certain weekdays',
+    'Whole months',
+    'Copy from another trip',
+    'Public holidays',
+  ]) {
+    await visit(page, 'Quick fill', new RegExp(`^${page}`));
+  }
+  await visit('People', 'Trip menu', /^People/);
+  await visit('Party size and note', 'Trip menu', 'Party size and note');
+  await visit('Hand over the trip', 'Trip menu', 'Hand over');
+  await visit(/^Delete/, 'Trip menu', 'Delete trip');
+  await visit('Replace code and link?', 'Trip menu', 'Invite friends', /^Replace code and link/);
+
+  await press('Best dates', 'tab');
+  await visit('Nudge', 'Nudge');
+  await press('Everyone', 'tab');
+  await visit('Ana', /^Ana/);
+  await press('Export as CSV');
+  await eventually(() =>
+    expect(FileShare.open.mock.lastCall[0].filenames).toEqual([expect.stringMatching(/\.csv$/)]),
+  );
+});
+
+test('a calendar file from the picker marks its days', async () => {
+  const { owner, group } = await openTrip();
+  await press('Quick fill');
+  await press(/^Clear all/);
+  const start = group.windowStart.replaceAll('-', '');
+  const calendar = `BEGIN:VCALENDAR\nBEGIN:VEVENT\nSUMMARY:Away\nDTSTART;VALUE=DATE:${start}\nDURATION:P2D\nEND:VEVENT\nEND:VCALENDAR`;
+  pick.mockResolvedValueOnce([
+    { uri: `data:,${encodeURIComponent(calendar)}`, name: 'a.ics', size: 200 },
+  ]);
+
+  await press('Quick fill');
+  await press(/^Import from my calendar/);
+  await press(/^Choose/);
+  await see(/Away/);
+  await press(/^Mark 2 days/);
+
+  await eventually(async () =>
+    expect((await snapshotOf(owner, group)).members[0].days).toMatch(/^uu\.+$/),
+  );
+});
+
+test('the trip form with its date picker, which asks before typing is lost', async () => {
+  await openTrip();
+  await press('Trip menu');
+  await press('Edit trip');
+  await visit('Date window', /^Date window/);
+
+  await type('Trip name', 'Surf week');
+  await goBack();
+  await press('Keep editing');
+  await press('Save');
+
+  await find('heading', 'Surf week');
+});
+
+test('Join and Profile', async () => {
+  await openTrip();
+  await goBack();
+  await press('Join');
+  await type('Invite code', 'zzzzzz');
+  await press('Join');
+  await see(/Code not found/);
+  await press('Back');
+
+  await press('Profile');
+  await press(/^Delete account/);
+  await type('Type DELETE to confirm', 'DELETE');
+  await press('Delete');
+
+  await eventually(() => screen.getByLabelText('Email'));
+  await eventually(async () => expect(await ports.vault.read()).toBeNull());
+});
