@@ -49,7 +49,12 @@ export function InviteCard({ preview }: { preview: InvitePreview | null }) {
         </Text>
         <Text tone="secondary">
           {preview
-            ? t`${plural(length, { one: '# day', other: '# days' })} between ${first} and ${last} · ${plural(members, { one: '# has joined', other: '# have joined' })}`
+            ? t`${plural(length, { one: '# day', other: '# days' })} between ${first} and ${last}`
+            : '\u00A0'}
+        </Text>
+        <Text variant="small" tone="secondary">
+          {preview
+            ? t`${plural(members, { one: '# person has joined', other: '# people have joined' })}`
             : '\u00A0'}
         </Text>
       </Stack>

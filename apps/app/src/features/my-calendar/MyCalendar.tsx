@@ -8,6 +8,7 @@ import { Legend } from '../../trip/Legend';
 import { Button } from '../../ui/Button';
 import { Inline } from '../../ui/Stack';
 import { space, TOUCH_TARGET } from '../../ui/tokens';
+import { typefaces } from '../../ui/typefaces';
 import { CalendarFooter } from './footer/CalendarFooter';
 import { CalendarGrid } from './grid/CalendarGrid';
 import { RibbonContext } from './grid/MonthRibbon';
@@ -45,7 +46,7 @@ function Pane({ groupId, window, onOpenParty, onOpenBest }: Props & { window: Sp
     <>
       <ScrollView contentContainerStyle={styles.pane}>
         <Inline wrap spread style={styles.toolbar}>
-          <Legend />
+          <Legend style={styles.legend} />
           {markable && (
             <Button
               kind="pill"
@@ -77,6 +78,7 @@ function WithRibbon({ groupId, children }: { groupId: string; children: ReactNod
 
 const styles = StyleSheet.create({
   pane: { flexGrow: 1 },
+  legend: { flexGrow: 1, flexBasis: typefaces.scaled(140) },
   toolbar: {
     minHeight: TOUCH_TARGET + space.m,
     paddingHorizontal: space.l,

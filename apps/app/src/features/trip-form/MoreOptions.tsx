@@ -114,4 +114,6 @@ function AnswerBy({ draft, errors, onChange }: FieldsProps) {
   );
 }
 
-const styles = StyleSheet.create({ weekday: { flexGrow: 1, paddingHorizontal: space.xs } });
+const styles = StyleSheet.create({
+  weekday: { flexGrow: 1, maxWidth: '32%', paddingHorizontal: space.xs },
+});

@@ -1,11 +1,12 @@
 import { spanHas, type Day, type Span } from '@tripspan/core';
 import { Platform, View } from 'react-native';
-import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
-import { radius } from '../../ui/tokens';
+import { radius, TOUCH_TARGET } from '../../ui/tokens';
+import { useTextScale } from '../../ui/useTextScale';
 import { Touchable } from '../../ui/Touchable';
 import { gridStyles } from './MonthGrid';
-import { dayOfMonth } from './months';
+import { DayNumeral } from './DayNumeral';
+import { numeralSize } from './numeral-size';
 
 interface Props {
   id: string;
@@ -20,6 +21,7 @@ interface Props {
 
 export function PickerDay({ day, label, chosen, isToday, isTabStop, ...button }: Props) {
   const styles = useStyles();
+  const textScale = useTextScale();
   const isChosen = chosen !== null && spanHas(chosen, day);
   const isFirst = day === chosen?.start;
   const isLast = day === chosen?.end;
@@ -36,14 +38,13 @@ export function PickerDay({ day, label, chosen, isToday, isTabStop, ...button }:
     >
       {isChosen && <View style={[styles.band, isFirst && styles.first, isLast && styles.last]} />}
       {(isEnd || isToday) && <View style={[styles.tile, isEnd && styles.end]} />}
-      <Text
+      <DayNumeral
+        day={day}
+        size={numeralSize(TOUCH_TARGET, textScale)}
         variant={isEnd ? 'strong' : 'body'}
         tone={isEnd ? 'onAccent' : button.disabled ? 'secondary' : 'text'}
-        maxFontSizeMultiplier={2}
         style={button.disabled && !isChosen && styles.struck}
-      >
-        {dayOfMonth(day)}
-      </Text>
+      />
     </Touchable>
   );
 }

@@ -36,7 +36,7 @@ export function CalendarFooter({ groupId, markable, brush, onOpenBest }: Props) 
     if (isAnswered) return hideToast();
     haptics.success();
     showToast({
-      text: t`Your answer is in. You can still change any day.`,
+      text: t`Your answer is in`,
       action: { label: t`Undo`, onPress: () => marks.setAnswered(groupId, false) },
     });
   }

@@ -7,8 +7,7 @@ import { useStore } from 'zustand';
 import { haptics } from '../../../platform/haptics';
 import { useClientState } from '../../../state/useClient';
 import { gridStyles } from '../../../trip/month-grid/MonthGrid';
-import { dayOfMonth } from '../../../trip/month-grid/months';
-import { Text } from '../../../ui/Text';
+import { DayNumeral } from '../../../trip/month-grid/DayNumeral';
 import { makeStyles } from '../../../ui/theme';
 import { radius } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
@@ -80,9 +79,11 @@ export const CalendarDay = memo(function CalendarDay({ day, holiday, isNew, isTa
           isHoliday={holiday !== undefined}
         />
       )}
-      <Text maxFontSizeMultiplier={2} style={styles[isMarkable ? status : 'disabled']}>
-        {dayOfMonth(day)}
-      </Text>
+      <DayNumeral
+        day={day}
+        size={metrics.numeralSize}
+        style={styles[isMarkable ? status : 'disabled']}
+      />
     </Touchable>
   );
 });

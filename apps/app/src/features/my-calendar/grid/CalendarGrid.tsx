@@ -4,6 +4,7 @@ import { usePreferences } from '../../../state/usePreferences';
 import { WeekdayHeader } from '../../../trip/month-grid/WeekdayHeader';
 import { makeStyles } from '../../../ui/theme';
 import { space } from '../../../ui/tokens';
+import { typefaces } from '../../../ui/typefaces';
 import { useTextScale } from '../../../ui/useTextScale';
 import { metricsFor } from './layout';
 import { MonthList } from './MonthList';
@@ -38,5 +39,5 @@ export function CalendarGrid(props: Props) {
 const useStyles = makeStyles((colors) => ({
   header: { paddingBottom: space.xs, borderBottomWidth: 1, borderBottomColor: colors.line },
   // Its height is the least that it takes; with less room, the whole pane scrolls.
-  room: { height: 200, flexGrow: 1 },
+  room: { height: typefaces.scaled(120), flexGrow: 1 },
 }));

@@ -9,6 +9,7 @@ import {
 } from '@tripspan/core';
 import type { HolidayNames } from '../../../trip/dates/useHolidays';
 import { columnOf, monthsOf, weeksOf, type Week } from '../../../trip/month-grid/months';
+import { numeralSize } from '../../../trip/month-grid/numeral-size';
 import { space, TOUCH_TARGET } from '../../../ui/tokens';
 
 export interface Metrics {
@@ -16,6 +17,7 @@ export interface Metrics {
   margin: number;
   cellWidth: number;
   rowHeight: number;
+  numeralSize: number;
   headingHeight: number;
   holidayHeight: number;
 }
@@ -48,7 +50,8 @@ export function metricsFor(width: number, textScale: number): Metrics {
   return {
     margin: (width - 7 * cellWidth) / 2,
     cellWidth,
-    rowHeight: Math.round(Math.max(30 + 24 * textScale, cellWidth * 0.82)),
+    rowHeight: Math.round(Math.max(40 + 14 * textScale, cellWidth * 0.82)),
+    numeralSize: numeralSize(cellWidth, textScale),
     headingHeight: Math.round(25 * textScale) + space.m,
     holidayHeight: Math.round(20 * textScale),
   };

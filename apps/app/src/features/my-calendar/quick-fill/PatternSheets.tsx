@@ -114,6 +114,6 @@ function PatternSheet(props: PageProps & { title: string; choices: Choice[] }) {
 }
 
 const styles = StyleSheet.create({
-  weekday: { flexGrow: 1, paddingHorizontal: space.xs },
+  weekday: { flexGrow: 1, maxWidth: '32%', paddingHorizontal: space.xs },
   month: { flexGrow: 1, minWidth: '45%' },
 });
