@@ -69,11 +69,21 @@ export function ExpectedFriends({ group, canEdit }: { group: Group; canEdit: boo
             onSubmitEditing={() => hasName && add.run()}
             error={add.errors.expectedNames}
           />
-          {hasName && <Button label={t`Add`} pending={add.pending} onPress={() => add.run()} />}
+          <Button
+            kind="pill"
+            label={t`Add`}
+            disabled={!hasName}
+            pending={add.pending}
+            onPress={() => add.run()}
+            style={styles.add}
+          />
         </Stack>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ remove: { marginVertical: -4, marginRight: -12 } });
+const styles = StyleSheet.create({
+  add: { alignSelf: 'flex-start' },
+  remove: { marginVertical: -4, marginRight: -12 },
+});
