@@ -1,4 +1,6 @@
 import type { User } from '@tripspan/core';
+import { keys } from '../keys.ts';
+import type { Storage } from '../ports.ts';
 
 /** A request that ends the token has been sent, and its answer may be lost. */
 export interface Ending {
@@ -38,4 +40,9 @@ export function afterUnauthorized(account: Account, nowMs: number): Account {
   const { tokenEnd, userId, ending } = account;
   if (ending?.by === 'deletion') return signedOut(account);
   return endingUnderWay(account, nowMs) ? account : { tokenEnd, userId, ending, state: 'expired' };
+}
+
+export async function isSignedOut(storage: Storage, userId: string): Promise<boolean> {
+  const account = await storage.get<Account>(keys.account);
+  return account?.userId !== userId || account.state === 'signedOut';
 }

@@ -4,6 +4,7 @@ import { createJob } from '../job.ts';
 import { keys } from '../keys.ts';
 import { isRefusal, type Api } from '../net/api.ts';
 import { openStream, type Stream } from '../net/stream.ts';
+import { isSignedOut } from '../session/account.ts';
 import type { GroupState } from '../types.ts';
 import {
   nextBatch,
@@ -55,6 +56,7 @@ export function createGroupSync(
       for (const { acknowledgedAt = 0 } of Object.values(record?.pending ?? {}))
         hear(acknowledgedAt);
     },
+    isSignedOut: () => isSignedOut(ports.storage, userId),
     onEnded({ snapshot }, lostCount) {
       status = 'gone';
       if (leaving) return;
@@ -156,6 +158,7 @@ export function createGroupSync(
         await replica.update((stored) =>
           stored?.clientId === batch.clientId ? withoutEntry(stored, refused) : stored,
         );
+        if (replica.record()?.clientId !== batch.clientId) continue;
         emit({
           type: 'markRefused',
           groupId,

@@ -7,6 +7,8 @@ import { viewOf } from './view.ts';
 
 interface Listeners {
   onChange: () => void;
+  /** Whether the user has signed out, which may have been in another tab. */
+  isSignedOut: () => Promise<boolean>;
   /** The membership that this record was for is over, and so many taps went with it. */
   onEnded: (ended: SyncRecord, lostCount: number) => void;
 }
@@ -15,7 +17,7 @@ interface Listeners {
 export function createReplica(
   { ports, emit }: Context,
   key: string,
-  { onChange, onEnded }: Listeners,
+  { onChange, isSignedOut, onEnded }: Listeners,
 ) {
   // In turn, so that an older result is never taken up after a newer one.
   const inTurn = createTurns();
@@ -39,7 +41,9 @@ export function createReplica(
   const continues = (next: SyncRecord | undefined) =>
     next && (next.membershipId === record?.membershipId || record?.inherited);
 
-  function takeUp(next: SyncRecord | undefined): void {
+  async function takeUp(next: SyncRecord | undefined): Promise<void> {
+    // A record that signing out has wiped is no ended membership.
+    if (record && !next && (await isSignedOut())) return;
     const ended = continues(next) ? undefined : record;
     const lostCount = unsentCount();
     if (ended) unsaved = [];
@@ -63,7 +67,7 @@ export function createReplica(
         });
       storageFailing = false;
       onStored?.();
-      takeUp(next);
+      await takeUp(next);
     });
   }
 
