@@ -32,8 +32,11 @@ export async function serve(config: Config, now: () => number = Date.now): Promi
   const log = createLog(config.logLevel);
   const secrets = createSecrets(secretOf(config));
 
-  const db = started.adopt(await openDatabase(config), (open) => open.destroy());
-  await migrate(db, kindOf(config));
+  const migrating = await openDatabase(config);
+  await migrate(migrating, kindOf(config)).finally(() => migrating.destroy());
+  const db = started.adopt(await openDatabase(config, { patient: false }), (open) =>
+    open.destroy(),
+  );
   const bus = config.databaseUrl
     ? await (await import('./bus/postgres-bus.ts')).openPostgresBus(config.databaseUrl, log)
     : createLocalBus();

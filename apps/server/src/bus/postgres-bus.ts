@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import { newId } from '../db/ids.ts';
@@ -6,6 +7,8 @@ import { createLocalBus, type Bus, type BusEvent } from './bus.ts';
 
 const CHANNEL = 'tripspan';
 const RECONNECT_MS = 500;
+/** The first event goes at once; those that follow within this time share one statement. */
+const GATHER_MS = 15;
 
 /** This node hears its own events at once, and the others' through LISTEN and NOTIFY. */
 export async function openPostgresBus(url: string, log: FastifyBaseLogger): Promise<Bus> {
@@ -48,6 +51,7 @@ export async function openPostgresBus(url: string, log: FastifyBaseLogger): Prom
       await client
         ?.query(text, [payloads])
         .catch((err: unknown) => log.warn({ err }, 'Events were not sent to other nodes'));
+      await sleep(GATHER_MS);
     }
     sending = null;
   }

@@ -23,11 +23,13 @@ export async function migrate(
   upTo?: string,
 ): Promise<void> {
   await refuseNewer(db);
+  const schema = kind === 'postgres' ? await writableSchema(db) : undefined;
   const run = async (handle: Kysely<never>) => {
     const migrator = new Migrator({
       db: handle,
       provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
       migrationTableName: MIGRATION_TABLE,
+      migrationTableSchema: schema,
       migrationLockTableName: 'migrationLock',
     });
     const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
@@ -40,9 +42,25 @@ export async function migrate(
   });
 }
 
+async function writableSchema(db: Database): Promise<string> {
+  const { rows } = await sql<{ name: string }>`
+    select current_schema() as name where has_schema_privilege(current_schema(), 'create')`.execute(
+    db,
+  );
+  if (rows[0]) return rows[0].name;
+  throw new OperatorError(
+    'The user in DATABASE_URL may not create tables. Run: ALTER DATABASE name OWNER TO user',
+  );
+}
+
 export async function appliedMigrations(db: Database): Promise<string[]> {
   const tables = await db.introspection.getTables();
-  if (!tables.some(({ name }) => name === MIGRATION_TABLE)) return [];
+  const namesakes = tables.filter(({ name }) => name === MIGRATION_TABLE);
+  // Hosted PostgreSQL comes with other schemas, which have tables of this name.
+  const own =
+    namesakes[0]?.schema &&
+    (await sql<{ name: string }>`select current_schema() as name`.execute(db)).rows[0]?.name;
+  if (!namesakes.some(({ schema }) => schema === own)) return [];
   const { rows } = await sql<{
     name: string;
   }>`select name from ${sql.table(MIGRATION_TABLE)} order by name`.execute(db);

@@ -8,8 +8,8 @@ export const SQLITE_FILE = 'tripspan.db';
 
 export const kindOf = ({ databaseUrl }: Config) => (databaseUrl ? 'postgres' : 'sqlite');
 
-/** Only the driver in use is loaded. */
-export async function openDatabase(config: Config): Promise<Database> {
+/** Only the driver in use is loaded. A migration or a backup may take any time; a request may not. */
+export async function openDatabase(config: Config, { patient = true } = {}): Promise<Database> {
   if (!config.databaseUrl) {
     const path = dataFile(config, SQLITE_FILE);
     const { openSqlite } = await import('./sqlite.ts');
@@ -22,7 +22,7 @@ export async function openDatabase(config: Config): Promise<Database> {
     }
   }
 
-  const db = (await import('./postgres.ts')).openPostgres(config.databaseUrl);
+  const db = (await import('./postgres.ts')).openPostgres(config.databaseUrl, { patient });
   try {
     await sql`select 1`.execute(db);
   } catch (error) {

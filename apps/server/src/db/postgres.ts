@@ -1,8 +1,11 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { withKeptStatements } from './postgres-statements.ts';
 import type { Database } from './tables/index.ts';
 
 const POOL_SIZE = 10;
+/** After a failover, connections to the old database stay silent for a quarter of an hour. */
+const ANSWER_WITHIN_MS = 15_000;
 
 // Versions, instants and counts all fit a JavaScript number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -11,6 +14,7 @@ export function connectionSettings(url: string): pg.ClientConfig {
   return {
     connectionString: url,
     connectionTimeoutMillis: 10_000,
+    query_timeout: ANSWER_WITHIN_MS,
     keepAlive: true,
     // The system's own delay is two hours, for which a vanished database would look merely quiet.
     keepAliveInitialDelayMillis: 10_000,
@@ -18,9 +22,10 @@ export function connectionSettings(url: string): pg.ClientConfig {
   };
 }
 
-export function openPool(url: string, max: number): pg.Pool {
+export function openPool(url: string, max: number, { patient = false } = {}): pg.Pool {
   const pool = new pg.Pool({
     ...connectionSettings(url),
+    ...(patient && { query_timeout: undefined }),
     max,
     idleTimeoutMillis: 300_000,
     // A node that vanishes inside a transaction must not keep its locks.
@@ -32,6 +37,7 @@ export function openPool(url: string, max: number): pg.Pool {
   return pool;
 }
 
-export function openPostgres(url: string): Database {
-  return new Kysely({ dialect: new PostgresDialect({ pool: openPool(url, POOL_SIZE) }) });
+export function openPostgres(url: string, options: { patient: boolean }): Database {
+  const pool = withKeptStatements(openPool(url, POOL_SIZE, options));
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
