@@ -13,7 +13,7 @@ import type { PushSender } from './channels/push-sender.ts';
 import { enqueue } from './outbox.ts';
 import { DONE, type Outcome } from './outcome.ts';
 import { mailReport } from './reports.ts';
-import { findSituation } from './situation.ts';
+import type { FindSituation } from './situation.ts';
 import { mailNotice } from './notice-mail.ts';
 import { wordNotice } from './wording/notice.ts';
 
@@ -63,12 +63,12 @@ export function createCourier(context: Context) {
   }
 
   return {
-    async deliver(row: OutboxRow): Promise<Outcome> {
+    async deliver(row: OutboxRow, findSituation: FindSituation): Promise<Outcome> {
       const { lane, type, signInId } = row;
       if (lane === 'apple' || type === 'revocation') return revokeAppleGrant(context, row.text!);
       if (type === 'report') return mailReport(context, row);
 
-      const situation = await findSituation(context, { ...row, type });
+      const situation = await findSituation({ ...row, type });
       if (!situation) return DONE;
       if (lane === 'mail') return mailNotice(context, situation);
       const notice = wordNotice(situation);

@@ -4,6 +4,7 @@ import type { Lane, OutboxRow } from '../db/tables/outbox.ts';
 import { createCourier } from './courier.ts';
 import { lanesWithWork, lease, LEASE_MS, postpone, remove } from './leases.ts';
 import type { Outcome } from './outcome.ts';
+import { situationsOf, type FindSituation } from './situation.ts';
 
 /** How many rows of each lane one node works on at once. */
 const LANE_WIDTHS: Record<Lane, number> = { stream: 100, apns: 100, fcm: 100, mail: 8, apple: 4 };
@@ -39,13 +40,13 @@ export function startDelivery(context: Context): { stop(): Promise<void> } {
   let wokenMeanwhile = false;
   let stopped = false;
 
-  async function attempt(row: OutboxRow): Promise<number | null> {
+  async function attempt(row: OutboxRow, findSituation: FindSituation): Promise<number | null> {
     const { lane, type, attempts, createdAt } = row;
     const outcome: Outcome =
       context.now() >= createdAt + GIVE_UP_MS
         ? { result: 'refused', cause: 'Still undelivered after 23 hours' }
         : await courier
-            .deliver(row)
+            .deliver(row, findSituation)
             .catch((error: unknown) => ({ result: 'retry', cause: String(error) }));
     if (outcome.result === 'done') return null;
 
@@ -62,10 +63,10 @@ export function startDelivery(context: Context): { stop(): Promise<void> } {
     return retryAt;
   }
 
-  function begin(row: OutboxRow): void {
+  function begin(row: OutboxRow, findSituation: FindSituation): void {
     const job: Job = {
       row,
-      finished: attempt(row).then((retryAt) => {
+      finished: attempt(row, findSituation).then((retryAt) => {
         job.retryAt = retryAt;
         wake();
       }),
@@ -96,7 +97,9 @@ export function startDelivery(context: Context): { stop(): Promise<void> } {
     const withRoom = LANES.filter((lane) => heldIn(lane).length < LANE_WIDTHS[lane]);
     for (const lane of await lanesWithWork(context, withRoom)) {
       const held = heldIn(lane);
-      (await lease(context, lane, LANE_WIDTHS[lane] - held.length, held)).forEach(begin);
+      const rows = await lease(context, lane, LANE_WIDTHS[lane] - held.length, held);
+      const findSituation = situationsOf(context, rows);
+      for (const row of rows) begin(row, findSituation);
     }
   }
 

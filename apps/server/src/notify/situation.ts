@@ -4,7 +4,6 @@ import type { UserRow } from '../db/tables/accounts.ts';
 import type { GroupRow } from '../db/tables/groups.ts';
 import type { OutboxRow } from '../db/tables/outbox.ts';
 import { hasAnswered } from '../groups/views.ts';
-import { findMembership } from '../members/access.ts';
 
 /** What a notice is worded from, as it stands at delivery. */
 export interface Situation {
@@ -29,22 +28,40 @@ const STILL_TRUE: Record<NoticeType, (facts: Facts) => boolean> = {
 };
 
 /** Null when the notice has gone stale and would mislead, or its recipient has left the trip. */
-export async function findSituation(
-  { db }: Context,
+export type FindSituation = (row: OutboxRow & { type: NoticeType }) => Promise<Situation | null>;
+
+async function loadRecords({ db }: Context, rows: OutboxRow[]) {
+  const idsIn = (...keys: ('userId' | 'aboutUserId' | 'groupId')[]) => [
+    ...new Set(rows.flatMap((row) => keys.map((key) => row[key] ?? ''))),
+  ];
+  return {
+    memberships: await db
+      .selectFrom('memberships')
+      .selectAll()
+      .where('groupId', 'in', idsIn('groupId'))
+      .where('userId', 'in', idsIn('userId'))
+      .execute(),
+    users: await db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', 'in', idsIn('userId', 'aboutUserId'))
+      .execute(),
+    groups: await db.selectFrom('groups').selectAll().where('id', 'in', idsIn('groupId')).execute(),
+  };
+}
+
+/** Rows that are delivered together share three queries. */
+export function situationsOf(context: Context, rows: OutboxRow[]): FindSituation {
+  let loading: ReturnType<typeof loadRecords> | undefined;
+  return async (row) => situationIn(await (loading ??= loadRecords(context, rows)), row);
+}
+
+function situationIn(
+  { memberships, users, groups }: Awaited<ReturnType<typeof loadRecords>>,
   { type, userId, groupId, aboutUserId }: OutboxRow & { type: NoticeType },
-): Promise<Situation | null> {
-  if (!userId || !groupId) return null;
-  const membership = await findMembership(db, { groupId, userId });
-  const users = await db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', 'in', [userId, aboutUserId ?? userId])
-    .execute();
-  const group = await db
-    .selectFrom('groups')
-    .selectAll()
-    .where('id', '=', groupId)
-    .executeTakeFirst();
+): Situation | null {
+  const membership = memberships.find((one) => one.groupId === groupId && one.userId === userId);
+  const group = groups.find(({ id }) => id === groupId);
   const recipient = users.find(({ id }) => id === userId);
   if (!membership || !group || !recipient) return null;
 
