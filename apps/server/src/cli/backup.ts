@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import type { Config } from '../config.ts';
 import { secretOf } from '../data-dir.ts';
 import { copyTables, dataTablesOf } from '../db/copy.ts';
+import { liftVersions } from '../db/lift-versions.ts';
 import { appliedMigrations, migrate, refuseNewer } from '../db/migrate.ts';
 import { kindOf, openDatabase, SQLITE_FILE } from '../db/open.ts';
 import { openSqlite } from '../db/sqlite.ts';
@@ -81,11 +82,7 @@ async function loadBackup(config: Config, file: string): Promise<string> {
   const source = open.adopt(openSqlite(path), close);
   if ((await appliedMigrations(source)).length === 0) throw new Error('it is no Tripspan backup');
   await migrate(source, 'sqlite');
-  // Devices hold versions from after the backup, and would ignore lower ones for good.
-  await source
-    .updateTable('groups')
-    .set({ version: sql`max(version + 1, ${Date.now()})` })
-    .execute();
+  await liftVersions(source, Date.now());
 
   const target = open.adopt(await openDatabase(config), close);
   if ((await appliedMigrations(target)).length > 0 && (await countOf(target, 'users')) > 0) {
