@@ -26,18 +26,20 @@ export function Banner({ text, detail, kind = 'info', icon, action, onDismiss, s
   const styles = useStyles();
   return (
     <View style={[styles.banner, styles[kind], style]}>
-      <Inline style={styles.words}>
-        {icon && <Icon glyph={icon} size={18} />}
-        <Stack grow role="status">
-          <Text variant={detail ? 'smallStrong' : 'small'}>{text}</Text>
-          {detail ? (
-            <Text variant="small" tone="secondary">
-              {detail}
-            </Text>
-          ) : null}
-        </Stack>
-      </Inline>
-      {action && <Button kind="plain" {...action} />}
+      <View style={styles.content}>
+        <Inline style={styles.words}>
+          {icon && <Icon glyph={icon} size={18} />}
+          <Stack grow role="status">
+            <Text variant={detail ? 'smallStrong' : 'small'}>{text}</Text>
+            {detail ? (
+              <Text variant="small" tone="secondary">
+                {detail}
+              </Text>
+            ) : null}
+          </Stack>
+        </Inline>
+        {action && <Button kind="plain" {...action} />}
+      </View>
       {onDismiss && <IconButton label={t`Dismiss`} icon={X} tone="secondary" onPress={onDismiss} />}
     </View>
   );
@@ -46,13 +48,18 @@ export function Banner({ text, detail, kind = 'info', icon, action, onDismiss, s
 const useStyles = makeStyles((colors) => ({
   banner: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
+    alignItems: 'flex-start',
     minHeight: TOUCH_TARGET,
     paddingLeft: space.m,
     paddingRight: space.xs,
     borderRadius: radius.control,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
   },
   words: {
     flexGrow: 1,

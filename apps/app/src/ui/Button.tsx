@@ -4,6 +4,7 @@ import { Text, type Tone } from './Text';
 import { makeStyles, useColors } from './theme';
 import { radius, space, TOUCH_TARGET } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
+import { typefaces } from './typefaces';
 
 const TONES = {
   primary: 'onAccent',
@@ -102,6 +103,6 @@ const useStyles = makeStyles((colors) => ({
   disabled: { backgroundColor: colors.line, borderColor: colors.line },
   hover: { backgroundColor: colors.hover },
   solidHover: { opacity: 0.92 },
-  grow: { flexGrow: 1, flexBasis: 120 },
+  grow: { flexGrow: 1, flexBasis: typefaces.scaled(120) },
   label: { flexShrink: 1 },
 }));

@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 import { makeStyles } from './theme';
-import { typography } from './typography';
+import { MOST_GROWTH, typography } from './typography';
 
 export type Tone = 'text' | 'secondary' | 'accent' | 'onAccent' | 'danger' | 'page';
 
@@ -17,6 +17,7 @@ export function Text({ variant = 'body', tone = 'text', level, centered, style, 
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...rest}
       style={[typography[variant], styles[tone], centered && styles.centered, style]}
     />

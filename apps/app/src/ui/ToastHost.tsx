@@ -12,8 +12,10 @@ import { makeStyles } from './theme';
 import { hideToast, resumeToast, type ToastContent } from './toast';
 import { MOTION_MS, radius, space, TOUCH_TARGET } from './tokens';
 import { Touchable } from './Touchable';
+import { typefaces } from './typefaces';
 import { useAnnouncement } from './useAnnouncement';
 import { useReducedMotion } from './useReducedMotion';
+import { useTextScale } from './useTextScale';
 
 const FOOTER_CLEARANCE = 88;
 
@@ -25,6 +27,7 @@ const config = {
 /** One at the app's root. Each sheet has its own, since a modal covers the root's. */
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  const textScale = useTextScale();
   const duration = useReducedMotion() ? 0 : MOTION_MS;
   useEffect(
     // A sheet's last act is often a toast, which has to outlive it.
@@ -35,7 +38,7 @@ export function ToastHost() {
     <Toast
       config={config}
       position="bottom"
-      bottomOffset={bottom + FOOTER_CLEARANCE}
+      bottomOffset={bottom + FOOTER_CLEARANCE * textScale}
       swipeable={false}
       animationConfig={{ type: 'timing', duration }}
     />
@@ -49,22 +52,24 @@ function ToastCard({ text, kind, action }: ToastContent) {
   return (
     <View role="alert" style={styles.card}>
       {kind === 'error' && <Icon glyph={CircleAlert} tone="page" />}
-      <Text variant="small" tone="page" style={styles.text}>
-        {text}
-      </Text>
-      {action && (
-        <Touchable
-          style={styles.action}
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-        >
-          <Text variant="smallStrong" tone="page" style={styles.actionText}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <Text variant="small" tone="page" style={styles.text}>
+          {text}
+        </Text>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          >
+            <Text variant="smallStrong" tone="page" style={styles.actionText}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
       <IconButton label={t`Dismiss`} icon={X} tone="page" onPress={hideToast} />
     </View>
   );
@@ -82,7 +87,8 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.text,
     boxShadow: '0 6px 24px rgba(0, 0, 0, 0.22)',
   },
-  text: { flex: 1, padding: space.s },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: typefaces.scaled(120), padding: space.s },
   action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.s },
   actionText: { textDecorationLine: 'underline' },
 }));

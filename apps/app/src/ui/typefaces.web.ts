@@ -1,6 +1,12 @@
 import './fonts/fonts.css';
 import type { Typefaces } from './typefaces';
 
+/** Only rem follows a browser's text size. React Native's types know no units, its web renderer does. */
+function inRem(points: number, mostGrowth?: number): number {
+  const rem = `${points / 16}rem`;
+  return (mostGrowth ? `min(${rem}, ${points * mostGrowth}px)` : rem) as unknown as number;
+}
+
 export const typefaces: Typefaces = {
   title: { fontFamily: 'Fraunces-SemiBold, Georgia, serif' },
   body: {
@@ -8,6 +14,6 @@ export const typefaces: Typefaces = {
       '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, system-ui, sans-serif',
     fontVariant: ['tabular-nums'],
   },
-  // Only rem follows a browser's text size. React Native's types know no units, its web renderer does.
-  scaled: (points) => `${points / 16}rem` as unknown as number,
+  textSize: inRem,
+  scaled: inRem,
 };
