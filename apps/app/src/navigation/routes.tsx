@@ -92,7 +92,8 @@ export function JoinRoute({ navigation, route }: Props<'Join'>) {
   useEffect(() => GroupRoute.prefetch(), []);
   const onJoined = (groupId: string) => navigation.replace('Trip', { groupId });
 
-  if (asGuest && code && secret) {
+  const hasAccount = user !== null && user.authProvider !== 'guest';
+  if (asGuest && !hasAccount && code && secret) {
     return <InviteScreen {...{ code, secret, onJoined }} onSignIn={() => setAsGuest(false)} />;
   }
   return (
