@@ -37,14 +37,14 @@ test.each([
   async (_, { owner, people, group, path }) => {
     const mark = (status) => owner.must('PUT', `${path}/marks/${group.windowStart}`, { status });
     expect(await queriesIn(() => mark('maybe'))).toBe(4);
-    expect(await queriesIn(() => snapshotOf(owner, group))).toBe(6);
+    expect(await queriesIn(() => snapshotOf(owner, group))).toBe(5);
     expect(await queriesIn(() => snapshotOf(people[1], group))).toBe(2);
 
     // Everyone asks at once after a change, and one load serves them all.
     await mark(null);
     expect(
       await queriesIn(() => Promise.all(people.map((person) => snapshotOf(person, group)))),
-    ).toBe(2 * people.length + 4);
+    ).toBe(2 * people.length + 3);
 
     const { membershipId } = (await snapshotOf(owner, group)).members[0];
     const sendWindow = (firstSeq: number) => () =>
@@ -62,9 +62,9 @@ test.each([
   },
 );
 
-test('the list of forty trips takes six statements, and two once they are known', async () => {
+test('the list of forty trips takes five statements, and two once they are known', async () => {
   const sam = await signIn(server.url, 'Sam');
   for (let count = 0; count < 40; count++) await createTrip(sam);
   const list = () => sam.must('GET', '/groups');
-  expect([await queriesIn(list), await queriesIn(list)]).toEqual([6, 2]);
+  expect([await queriesIn(list), await queriesIn(list)]).toEqual([5, 2]);
 });

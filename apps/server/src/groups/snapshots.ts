@@ -18,18 +18,9 @@ const DAY_LENGTH = 'YYYY-MM-DD'.length;
 const keyOf = ({ groupId, userId }: MemberKey) => `${groupId} ${userId}`;
 
 /** Each member's marks as one string of date and status letter, since moving thousands of rows is what costs. */
-function packedMarks(db: Database, groupIds: string[]) {
-  return db
-    .selectFrom('dayMarks')
-    .select([
-      'groupId',
-      'userId',
-      sql<string>`string_agg(date || substr(status, 1, 1), '')`.as('packed'),
-    ])
-    .where('groupId', 'in', groupIds)
-    .groupBy(['groupId', 'userId'])
-    .execute();
-}
+const packedMarks = sql<string | null>`(
+  select string_agg(date || case status when 'maybe' then ${sql.lit(DAY_CHARS.maybe)} else ${sql.lit(DAY_CHARS.unavailable)} end, '')
+  from "dayMarks" where "groupId" = memberships."groupId" and "userId" = memberships."userId")`;
 
 function unpackerFor(group: GroupRow): (packed: string) => string {
   const offsets = new Map(daysOf(windowOf(group)).map((day, offset) => [day, offset]));
@@ -43,7 +34,7 @@ function unpackerFor(group: GroupRow): (packed: string) => string {
   };
 }
 
-/** Four queries for any number of groups. Run it in a consistent read or under the group's lock. */
+/** Three queries for any number of groups. Run it in a consistent read or under the group's lock. */
 export async function loadSnapshots(
   db: Database,
   groupIds: string[],
@@ -54,11 +45,10 @@ export async function loadSnapshots(
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .selectAll('memberships')
-    .select('displayName')
+    .select(['displayName', packedMarks.as('marks')])
     .where('groupId', 'in', groupIds)
     .orderBy('joinedAt')
     .execute();
-  const marks = new Map((await packedMarks(db, groupIds)).map((row) => [keyOf(row), row.packed]));
   const hearts = Map.groupBy(
     await db
       .selectFrom('hearts')
@@ -85,7 +75,7 @@ export async function loadSnapshots(
       group: toGroup(group, origin),
       members: (membersByGroup.get(group.id) ?? []).map((row) => ({
         ...toMember(group, row, heartsOf(row)),
-        days: unpack(marks.get(keyOf(row)) ?? ''),
+        days: unpack(row.marks ?? ''),
       })),
     };
   });

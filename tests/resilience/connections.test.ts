@@ -1,0 +1,101 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { sql } from 'kysely';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { eventually } from '../harness/accounts.ts';
+import { openStream, send, signIn } from '../harness/api.ts';
+import { seedTrip } from '../harness/seed.ts';
+import { freshEnv, onPostgres } from '../harness/server.ts';
+import { at, databaseOf, spawned, started } from './operator.ts';
+
+test('requests that arrive together do not outrun the limit', async () => {
+  const seeder = await started();
+  const sam = await signIn(seeder.url, 'Sam');
+  await seeder.stop();
+  const { call } = at(await started({ env: { ...seeder.env, TEST_MODE: '0' } }), sam);
+
+  const statuses: number[] = [];
+  for (let burst = 0; burst < 32; burst++) {
+    const answers = await Promise.all(Array.from({ length: 100 }, () => call('GET', '/users/me')));
+    statuses.push(...answers.map(({ status }) => status));
+  }
+  expect(statuses.filter((status) => status === 200)).toHaveLength(3000);
+  expect(statuses.filter((status) => status === 429)).toHaveLength(200);
+});
+
+test('stopping tells each socket that the server is going away', async () => {
+  const server = await started();
+  const { owner, path } = await seedTrip(server.url);
+  const stream = await openStream(server.url, `${path}/stream`, owner.token);
+  await stream.waitFor();
+  await server.stop();
+  expect(await stream.closed).toBe(1001);
+});
+
+/** A way to the database whose open connections can be made to swallow everything, as after a failover. */
+async function startRelay(databaseUrl: string) {
+  const url = new URL(databaseUrl);
+  const port = Number(url.port);
+  const sockets: Socket[] = [];
+  const relay = createServer((near) => {
+    const far = connect(port, url.hostname);
+    for (const socket of [near, far]) sockets.push(socket.on('error', () => {}));
+    near.pipe(far).pipe(near);
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => {
+    relay.close();
+    for (const socket of sockets) socket.destroy();
+  });
+  url.port = String((relay.address() as AddressInfo).port);
+  return { url: url.href, fallSilent: () => sockets.forEach((socket) => socket.unpipe()) };
+}
+
+if (onPostgres) {
+  describe('PostgreSQL', () => {
+    test('connections that fall silent give 503, and are replaced', async () => {
+      const env = await freshEnv();
+      const relay = await startRelay(env.DATABASE_URL);
+      const { url } = await spawned({ ...env, DATABASE_URL: relay.url });
+      const probe = () =>
+        Promise.all(
+          Array.from({ length: 10 }, async () => (await send(url, 'GET', '/readyz')).status),
+        );
+      await probe();
+
+      relay.fallSilent();
+      expect(await probe()).toContain(503);
+      await eventually(probe).toEqual(Array(10).fill(200));
+    });
+
+    test('a node goes on after a newer one has added a column', async () => {
+      const server = await started({ env: { LOG_LEVEL: 'silent' } });
+      const { owner, group, path } = await seedTrip(server.url);
+      const mark = async () =>
+        (await owner.call('PUT', `${path}/marks/${group.windowStart}`, { status: 'maybe' })).status;
+      await mark();
+
+      await sql`alter table groups add column later text`.execute(await databaseOf(server.env));
+      // Each of the pool's ten connections may refuse once.
+      const statuses = [];
+      while (statuses.length < 11) statuses.push(await mark());
+      expect(new Set(statuses)).toEqual(new Set([503, 200]));
+      expect(statuses.at(-1)).toBe(200);
+    });
+
+    test("a server starts beside another schema's migrations", async () => {
+      const env = await freshEnv();
+      await sql`create schema storage; create table storage.migrations (id int)`.execute(
+        await databaseOf(env),
+      );
+      expect((await send((await started({ env })).url, 'GET', '/readyz')).status).toBe(200);
+    });
+
+    test('a user who may not create tables is told what to run', async () => {
+      const env = await freshEnv();
+      await sql`create role unprivileged login`.execute(await databaseOf(env));
+      const DATABASE_URL = env.DATABASE_URL.replace('tripspan@', 'unprivileged@');
+      await expect(started({ env: { ...env, DATABASE_URL } })).rejects.toThrow('ALTER DATABASE');
+    });
+  });
+}
