@@ -27,6 +27,11 @@ test.each(Object.keys(scenarios))('%s: Hermes gives what Node gives', async (nam
 });
 
 test('what both give is right', () => {
+  expect(onHermes.client).toMatchObject({
+    refusal: { field: 'email' },
+    shown: '.m......',
+    changes: [{ date: '2027-12-28' }],
+  });
   expect(onHermes.ranking.ranked[0]).toMatchObject({ start: '2027-12-28', availableCount: 4 });
   expect(onHermes.validation[0]).toEqual({ email: 'sam@example.com', code: '123456' });
   expect(onHermes.calendar.map(({ title, firstDay }) => `${title} ${firstDay}`)).toEqual([

@@ -2,6 +2,7 @@
 import * as core from '@tripspan/core';
 import { readCalendar } from '@tripspan/core/calendar';
 import { bodySchemas, check, findProblems } from '@tripspan/core/schemas';
+import { markADay } from './client.ts';
 import { TODAY, trip } from './trip.ts';
 
 const event = (uid, ...lines) => [
@@ -28,6 +29,8 @@ const CALENDAR = [
 ].join('\r\n');
 
 export const scenarios = {
+  client: markADay,
+
   ranking() {
     const ranked = core.rankCandidates(trip, TODAY);
     return {
