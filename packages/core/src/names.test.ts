@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { cleanLine, initialOf, lineFault, sameName } from './index.ts';
+import { cleanLine, initialOf, lineFault, sameName, splitNames } from './index.ts';
 
 test.each([
   ['  Sam \r\n', 'Sam'],
@@ -40,3 +40,9 @@ test('names match across case, accents and spacing', () => {
   expect(sameName(' CHLOE ', 'Chloé')).toBe(true);
   expect(sameName('Ben', 'Bea')).toBe(false);
 });
+
+test.each([
+  [' Ana, Ben;Emi, ', ['Ana', 'Ben', 'Emi']],
+  ['Smith, Jo\r\n', ['Smith, Jo']],
+  ['Smith, Jo\n\nBen', ['Smith, Jo', 'Ben']],
+])('%j lists %j', (typed, names) => expect(splitNames(typed)).toEqual(names));

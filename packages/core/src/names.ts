@@ -39,12 +39,23 @@ export function initialOf(name: string): string {
   return first.toUpperCase();
 }
 
-/** Whether two names would be taken for the same person: case and accents aside. */
+/** Text as it is compared and searched: without case and accents. */
+export function foldText(text: string): string {
+  return cleanLine(text)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '')
+    .toLowerCase();
+}
+
+/** Whether two names would be taken for the same person. */
 export function sameName(a: string, b: string): boolean {
-  const fold = (name: string) =>
-    cleanLine(name)
-      .normalize('NFD')
-      .replace(/[\u0300-\u036F]/g, '')
-      .toLowerCase();
-  return fold(a) === fold(b);
+  return foldText(a) === foldText(b);
+}
+
+/** The names in a typed list. On lines of their own they may hold commas; a single line is split at them. */
+export function splitNames(typed: string): string[] {
+  return typed
+    .split(typed.includes('\n') ? '\n' : /[,;]/)
+    .map(cleanLine)
+    .filter(Boolean);
 }

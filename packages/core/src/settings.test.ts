@@ -29,3 +29,10 @@ test('dates that have merely grown old do not block an edit', () => {
   const old = { ...valid, windowEnd: '2027-03-05', answerBy: '2027-03-02', tripLength: 3 };
   expect(faults({ ...old, tripLength: 2 }, old)).toEqual([]);
 });
+
+test('a window cannot be pulled in before the answer-by date', () => {
+  const before = { ...valid, windowEnd: '2027-03-30', answerBy: '2027-03-20' };
+  expect(faults({ ...before, windowEnd: '2027-03-15' }, before)).toEqual([
+    ['answerBy', 'answer_by_after_window'],
+  ]);
+});

@@ -46,10 +46,10 @@ export function settingsProblems(settings: Dated, today: Day, before?: Dated): P
     );
   }
 
-  if (answerBy && answerBy !== before?.answerBy) {
-    if (answerBy < today) refuse('answerBy', 'answer_by_past', 'is in the past');
-    else if (answerBy > windowEnd)
-      refuse('answerBy', 'answer_by_after_window', 'is after windowEnd');
+  if (answerBy && answerBy < today && answerBy !== before?.answerBy) {
+    refuse('answerBy', 'answer_by_past', 'is in the past');
+  } else if (answerBy && answerBy > windowEnd) {
+    refuse('answerBy', 'answer_by_after_window', 'is after windowEnd');
   }
   return problems;
 }

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useState, type ComponentType } from 'react';
+import { useEffect, useEffectEvent, useState, type ComponentType } from 'react';
 import { Loading } from '../ui/Loading';
 import { showToast } from '../ui/toast';
 import { Broken } from './Broken';
@@ -21,17 +21,23 @@ export function lazyPart<Props extends object>(
     const online = useOnline();
     const [Loaded, setLoaded] = useState(() => fetched);
     const [failed, setFailed] = useState(false);
+    const giveUp = useEffectEvent(() => {
+      setFailed(true);
+      if (!quietly) return;
+      showToast({
+        kind: 'error',
+        text: t`Part of the app didn’t load. Connect, then reload the page.`,
+      });
+      // A sheet that shows nothing must not count as open.
+      (props as { onClose?: () => void }).onClose?.();
+    });
     useEffect(() => {
       if (Loaded) return;
       load().then(
         () => setLoaded(() => fetched),
-        () => {
-          setFailed(true);
-          const text = t`Part of the app didn’t load. Connect, then reload the page.`;
-          if (quietly) showToast({ kind: 'error', text });
-        },
+        () => giveUp(),
       );
-    }, [Loaded, online, t]);
+    }, [Loaded, online]);
 
     if (Loaded) return <Loaded {...props} />;
     if (quietly) return null;

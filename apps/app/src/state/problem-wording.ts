@@ -95,5 +95,6 @@ export function wordingOf(problem: Problem): MessageDescriptor {
     return msg`Too many tries. Try again in ${plural(minutes, { one: '# minute', other: '# minutes' })}.`;
   }
   if (code === 'forbidden' && reason === 'not_a_member') return msg`You’re no longer in this trip.`;
+  if (code === 'not_found' && problem.field === 'userId') return BY_REASON.not_a_member;
   return fieldWording(problem) ?? (reason && BY_REASON[reason]) ?? BY_CODE[code];
 }

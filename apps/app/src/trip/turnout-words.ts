@@ -17,7 +17,7 @@ export function factLine(...facts: (string | false | null | undefined)[]): strin
   return facts.filter(Boolean).join(' · ');
 }
 
-function notAnswered(count: number): string | null {
+export function notAnswered(count: number): string | null {
   return count > 0 ? plural(count, { one: '# not answered', other: '# not answered' }) : null;
 }
 

@@ -1,4 +1,5 @@
 import {
+  answerCovers,
   assessSpan,
   attendance,
   countPeople,
@@ -22,15 +23,21 @@ export interface Turnout extends Candidate {
 
 export const TURNOUT_ORDER = ['free', 'maybe', 'silent', 'unavailable'] as const;
 
+/** When the window widens, an answer still holds for the days that it was given for. */
+export function isSilentOn(span: Span, member: CompactMember): boolean {
+  return !answerCovers(member.answeredFor, span);
+}
+
 export function turnoutOf(snapshot: Snapshot, span: Span): Turnout {
   const { free, maybe, unavailable } = attendance(snapshot, span);
-  const silent = free.filter(({ answered }) => !answered);
+  const isSilent = (member: CompactMember) => isSilentOn(span, member);
+  const silent = free.filter(isSilent);
   const takesHearts = spanLength(span) === snapshot.group.tripLength;
   return {
     ...assessSpan(snapshot, span),
     peopleCount: countPeople(snapshot.members),
-    silentCount: countPeople(silent) + countPeople(maybe.filter(({ answered }) => !answered)),
-    members: { free: free.filter(({ answered }) => answered), maybe, silent, unavailable },
+    silentCount: countPeople(silent) + countPeople(maybe.filter(isSilent)),
+    members: { free: free.filter((member) => !isSilent(member)), maybe, silent, unavailable },
     missingRequired: unavailable.filter(({ required }) => required),
     heartedBy: snapshot.members.filter(({ hearts }) => takesHearts && hearts.includes(span.start)),
   };

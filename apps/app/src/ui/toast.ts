@@ -22,6 +22,11 @@ export function hideToast(): void {
   Toast.hide();
 }
 
+/** Hides this toast if no other has taken its place. */
+export function withdrawToast(content: ToastContent | null): void {
+  if (content && current?.content === content) hideToast();
+}
+
 /** Shows the current toast, for the time that it has left, on the host that is now in front. */
 export function resumeToast(): void {
   const visibilityTime = (current?.untilMs ?? 0) - Date.now();

@@ -36,7 +36,7 @@ const WHOLE_SHORTLIST = { top: SHORTLIST };
 export function BestDates({ groupId, ...props }: Props & { groupId: string }) {
   const ranking = useRanking(groupId);
   if (!ranking) return null;
-  return ranking.ranked.length > 0 ? (
+  return ranking.ranked.length > 0 || ranking.snapshot.group.status === 'confirmed' ? (
     <SpanList ranking={ranking} {...props} />
   ) : (
     <NoSpans ranking={ranking} onEdit={props.onEdit} />

@@ -1,20 +1,21 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { countPeople, dayInTheWay, shorterTrip } from '@tripspan/core';
+import { countPeople, dayInTheWay, shorterTrip, type Span } from '@tripspan/core';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useClient } from '../../state/useClient';
 import { useDateFormat } from '../../trip/dates/useDateFormat';
+import { turnoutOf } from '../../trip/turnout';
+import { factLine, notAnswered } from '../../trip/turnout-words';
+import { useBulkChange } from '../../trip/useBulkChange';
 import { useMembership } from '../../trip/useMembership';
 import type { Ranking } from '../../trip/useRanking';
 import { Banner } from '../../ui/Banner';
-import { showToast } from '../../ui/toast';
 
 /** The small changes that would let more people go. */
 export function NearMisses({ ranking, onEdit }: { ranking: Ranking; onEdit: () => void }) {
   const { t } = useLingui();
-  const client = useClient();
   const format = useDateFormat();
   const { snapshot, ranked, today } = ranking;
+  const change = useBulkChange(snapshot.group.id);
   const { me, isOwner } = useMembership(snapshot);
   if (snapshot.group.status === 'confirmed') return null;
 
@@ -22,15 +23,8 @@ export function NearMisses({ ranking, onEdit }: { ranking: Ranking; onEdit: () =
   const shorter = shorterTrip(snapshot, ranked, today);
   const day = inTheWay ? format.dayAndMonth(inTheWay.day) : '';
   const count = shorter?.availableCount ?? 0;
-
-  function free(date: string) {
-    const groupId = snapshot.group.id;
-    const undo = client.marks.apply(groupId, [{ date, status: null }]);
-    showToast({
-      text: t`You’re now free on ${day}.`,
-      action: { label: t`Undo`, onPress: () => client.marks.apply(groupId, undo) },
-    });
-  }
+  const detailOf = (span: Span) =>
+    factLine(format.spanWithWeekdays(span), notAnswered(turnoutOf(snapshot, span).silentCount));
 
   return (
     <>
@@ -38,8 +32,11 @@ export function NearMisses({ ranking, onEdit }: { ranking: Ranking; onEdit: () =
         <Banner
           icon={Lightbulb}
           text={t`Free ${day} and everyone can go`}
-          detail={format.spanWithWeekdays(inTheWay.span)}
-          action={{ label: t`Free it`, onPress: () => free(inTheWay.day) }}
+          detail={detailOf(inTheWay.span)}
+          action={{
+            label: t`Free it`,
+            onPress: () => change([{ date: inTheWay.day, status: null }]),
+          }}
         />
       )}
       {shorter && (
@@ -56,7 +53,7 @@ export function NearMisses({ ranking, onEdit }: { ranking: Ranking; onEdit: () =
                   other: 'One day shorter and # can go',
                 })
           }
-          detail={format.spanWithWeekdays(shorter)}
+          detail={detailOf(shorter)}
           action={isOwner ? { label: t`Edit trip`, onPress: onEdit } : undefined}
         />
       )}

@@ -8,7 +8,7 @@ import { listNames } from '../../trip/name-list';
 import { STATUS_NAMES } from '../../trip/status-names';
 import type { TileStatus } from '../../trip/status-shapes';
 import { StatusGlyph } from '../../trip/StatusGlyph';
-import { TURNOUT_ORDER, type Turnout } from '../../trip/turnout';
+import { isSilentOn, TURNOUT_ORDER, type Turnout } from '../../trip/turnout';
 import { factLine } from '../../trip/turnout-words';
 import { useMembership } from '../../trip/useMembership';
 import { Inline, Stack } from '../../ui/Stack';
@@ -31,7 +31,7 @@ export function Attendees({ snapshot, turnout }: { snapshot: Snapshot; turnout: 
         .filter((run) => run.status === status)
         .map((run) => format.spanWithWeekdays(run))
         .join(', '),
-      status === 'maybe' && !member.answered && t(STATUS_NAMES.silent),
+      status === 'maybe' && isSilentOn(turnout, member) && t(STATUS_NAMES.silent),
       memberTraits(member),
       quotedNote(member),
     );

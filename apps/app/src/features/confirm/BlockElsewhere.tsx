@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import {
-  daysOf,
-  spanHas,
+  fillSpan,
   spansOverlap,
   windowOf,
   type GroupSummary,
@@ -46,11 +45,8 @@ function OtherTrip({ trip, span }: { trip: GroupSummary; span: Span }) {
   const { id, name } = trip;
 
   const toggle = useAction(async () => {
-    const { group } = await client.groups.load(id);
-    const blocked = daysOf(span)
-      .filter((date) => spanHas(windowOf(group), date))
-      .map((date) => ({ date, status: 'unavailable' as const }));
-    const reverse = client.marks.apply(id, undo ?? blocked);
+    await client.groups.load(id);
+    const reverse = client.marks.apply(id, undo ?? fillSpan(span, 'unavailable'));
     setUndo(undo ? null : reverse);
   });
 

@@ -19,7 +19,9 @@ export function Hearts({ snapshot, turnout }: { snapshot: Snapshot; turnout: Tur
   const { me } = useMembership(snapshot);
   const { heartedBy, start } = turnout;
   const isMine = heartedBy.some((member) => member === me);
-  const heart = useAction((on: boolean) => client.members.setHeart(snapshot.group.id, start, on));
+  const heart = useAction((on: boolean) => client.members.setHeart(snapshot.group.id, start, on), {
+    overlapping: true,
+  });
   const names = listMembers(heartedBy);
   return (
     <Inline wrap gap="m">

@@ -8,6 +8,7 @@ import { useSnapshot } from '../../state/useGroup';
 import { useDateFormat } from '../../trip/dates/useDateFormat';
 import { listMembers } from '../../trip/name-list';
 import { turnoutOf, type Turnout } from '../../trip/turnout';
+import { factLine, notAnswered } from '../../trip/turnout-words';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
@@ -45,9 +46,12 @@ export function ConfirmedDates({ groupId, onOpenSpan, onReopen, style }: Props) 
             {format.spanWithWeekdays(span)}
           </Text>
           <Text variant="small" tone="secondary">
-            {isOver
-              ? plural(availableCount, { one: '# person went', other: '# people went' })
-              : plural(availableCount, { one: '# going', other: '# going' })}
+            {factLine(
+              isOver
+                ? plural(availableCount, { one: '# person went', other: '# people went' })
+                : plural(availableCount, { one: '# going', other: '# going' }),
+              notAnswered(turnout.silentCount),
+            )}
             {' · '}
             <Text variant="smallStrong" tone="accent">
               {isOver ? t`Details` : t`Save and share`} ›

@@ -65,7 +65,7 @@ function ByCode({ code, onJoined, onBack }: Omit<Required<Props>, 'secret'>) {
 
   return (
     <Screen header={<Header title={t`Join a trip`} onBack={onBack} />}>
-      <OfflineBanner />
+      <OfflineBanner brief />
       <TextField
         code
         autoFocus
@@ -114,7 +114,7 @@ function ByLink({ code, secret, onJoined, onBack }: Required<Props>) {
   return (
     <Screen>
       <InviteCard preview={preview} />
-      <OfflineBanner />
+      <OfflineBanner brief />
       <FieldNote error={join.refusal} />
       <Button
         label={t`Join as ${name}`}

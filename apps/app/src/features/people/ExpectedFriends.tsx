@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { cleanLine, initialOf, sameName, type Group } from '@tripspan/core';
+import { cleanLine, initialOf, splitNames, type Group } from '@tripspan/core';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,10 +20,7 @@ export function ExpectedFriends({ group, canEdit }: { group: Group; canEdit: boo
 
   const add = useAction(
     async () => {
-      const names = [...expectedNames, ...typed.split(',').map(cleanLine)].filter(
-        (name, index, all) => name && all.findIndex((other) => sameName(name, other)) === index,
-      );
-      await client.groups.update(id, { expectedNames: names });
+      await client.groups.update(id, { expectedNames: [...expectedNames, ...splitNames(typed)] });
       setTyped('');
     },
     { fields: ['expectedNames'] },
@@ -48,6 +45,7 @@ export function ExpectedFriends({ group, canEdit }: { group: Group; canEdit: boo
                     label={t`Remove ${name}`}
                     icon={X}
                     tone="secondary"
+                    disabled={remove.pending}
                     onPress={() => remove.run(name)}
                     style={styles.remove}
                   />

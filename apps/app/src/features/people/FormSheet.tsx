@@ -1,7 +1,6 @@
-import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
-import { Dialog } from '../../ui/Dialog';
+import { DiscardDialog } from '../../ui/DiscardDialog';
 import { Sheet } from '../../ui/Sheet';
 
 interface Props {
@@ -17,18 +16,9 @@ interface Props {
 }
 
 export function FormSheet({ submitLabel, pending, hasDraft, onSubmit, onClose, ...sheet }: Props) {
-  const { t } = useLingui();
   const [isAsking, setAsking] = useState(false);
   return isAsking ? (
-    <Dialog
-      destructive
-      title={t`Discard changes?`}
-      message={t`What you typed hasn’t been saved.`}
-      confirmLabel={t`Discard`}
-      cancelLabel={t`Keep editing`}
-      onConfirm={onClose}
-      onClose={() => setAsking(false)}
-    />
+    <DiscardDialog onDiscard={onClose} onKeep={() => setAsking(false)} />
   ) : (
     <Sheet
       {...sheet}

@@ -4,11 +4,12 @@ import { useState } from 'react';
 import { useAction } from '../../state/useAction';
 import { useClient } from '../../state/useClient';
 import { Button } from '../../ui/Button';
+import { DiscardGuard } from '../../ui/DiscardGuard';
 import { Stack } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { showToast } from '../../ui/toast';
 
-/** Saves when the field is left, so that going back loses nothing. */
+/** Saves when the field is left. A phone's Back does not leave it, so that asks first. */
 export function NameField({ savedName }: { savedName: string }) {
   const { t } = useLingui();
   const client = useClient();
@@ -20,6 +21,7 @@ export function NameField({ savedName }: { savedName: string }) {
     async () => {
       if (!isChanged) return;
       await client.account.update({ displayName });
+      setTyped((now) => (now === displayName ? null : now));
       showToast({ text: t`Name saved` });
     },
     { fields: ['displayName'] },
@@ -38,6 +40,7 @@ export function NameField({ savedName }: { savedName: string }) {
         error={save.errors.displayName}
       />
       {isChanged && <Button label={t`Save`} pending={save.pending} onPress={() => save.run()} />}
+      <DiscardGuard hasChanges={isChanged && !save.pending} />
     </Stack>
   );
 }

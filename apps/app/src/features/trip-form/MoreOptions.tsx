@@ -36,7 +36,7 @@ export function MoreOptions(props: FieldsProps) {
       />
       <Toggle
         label={t`Allow guests`}
-        hint={t`Anyone with the invite link can answer without an account.`}
+        hint={t`Anyone with the link can answer without signing in.`}
         value={draft.guestsAllowed}
         onChange={(guestsAllowed) => onChange({ guestsAllowed })}
       />

@@ -12,12 +12,12 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Dialog } from '../../ui/Dialog';
+import { DiscardGuard } from '../../ui/DiscardGuard';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Stepper } from '../../ui/Stepper';
 import { TextField } from '../../ui/TextField';
 import { space } from '../../ui/tokens';
-import { DiscardGuard } from './DiscardGuard';
 import {
   changesBetween,
   draftOf,

@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useClientState, useOnline, useUser } from '../../state/useClient';
+import { useUser } from '../../state/useClient';
 import { useGroup, useSnapshot } from '../../state/useGroup';
+import { MissingGroup } from '../../trip/MissingGroup';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
-import { Loading } from '../../ui/Loading';
 import { Screen } from '../../ui/Screen';
 import { TripForm } from './TripForm';
 
@@ -36,25 +36,18 @@ function EditTrip({ groupId, ...props }: Required<Props>) {
   const { t } = useLingui();
   useGroup(groupId);
   const group = useSnapshot(groupId, (snapshot) => snapshot.group);
-  const isGone = useClientState(({ groups }) => groups[groupId]?.status === 'gone');
-  const online = useOnline();
   const userId = useUser()?.id;
   if (group && group.ownerId === userId) return <TripForm group={group} {...props} />;
   return (
     <NoForm title={t`Edit trip`} onBack={props.onBack}>
-      {group || isGone ? (
+      {group ? (
         <EmptyState
           icon={Lock}
           title={t`Not yours to edit`}
           message={t`Only a trip’s organiser can change its settings.`}
         />
-      ) : online ? (
-        <Loading />
       ) : (
-        <EmptyState
-          title={t`You're offline`}
-          message={t`This trip isn’t on this device yet. It will open as soon as you’re connected.`}
-        />
+        <MissingGroup groupId={groupId} onBack={props.onBack} />
       )}
     </NoForm>
   );

@@ -1,6 +1,7 @@
 import {
   addDays,
   settingsProblems,
+  splitNames,
   type Day,
   type Group,
   type GroupSettings,
@@ -40,15 +41,12 @@ export function draftOf(group: Group): Draft {
   return {
     ...{ name, windowStart, windowEnd, tripLength, minHeadcount },
     ...{ startWeekdays, answerBy, guestsAllowed },
-    expectedNames: group.expectedNames.join('\n'),
+    expectedNames: group.expectedNames.map((expected) => `${expected}\n`).join(''),
   };
 }
 
 export function settingsOf(draft: Draft): GroupSettings {
-  // One name a line may hold a comma; a single line is a list.
-  const names = draft.expectedNames.trim();
-  const listed = names.split(names.includes('\n') ? '\n' : /[,;]/).map((name) => name.trim());
-  return { ...draft, expectedNames: listed.filter(Boolean) };
+  return { ...draft, expectedNames: splitNames(draft.expectedNames) };
 }
 
 /** Only what the user changed, so that saving does not undo what has happened to the trip meanwhile. */

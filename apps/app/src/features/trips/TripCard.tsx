@@ -3,9 +3,10 @@ import { useLingui } from '@lingui/react/macro';
 import { confirmedSpanOf, windowOf, type GroupSummary } from '@tripspan/core';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useToday } from '../../state/useClient';
 import { useDateFormat } from '../../trip/dates/useDateFormat';
 import { StatusBadge } from '../../trip/StatusBadge';
-import { factLine } from '../../trip/turnout-words';
+import { factLine, notAnswered } from '../../trip/turnout-words';
 import { Card } from '../../ui/Card';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -21,6 +22,8 @@ interface Props {
 }
 
 export const TripCard = memo(function TripCard({ trip, isPast, width, onOpen }: Props) {
+  // `plural` does not follow a change of language by itself.
+  useLingui();
   const format = useDateFormat();
   const confirmed = confirmedSpanOf(trip);
   const { tripLength } = trip;
@@ -47,9 +50,12 @@ export const TripCard = memo(function TripCard({ trip, isPast, width, onOpen }: 
             {format.spanWithWeekdays(confirmed)}
           </Text>
           <Text variant="small" tone="secondary">
-            {isPast
-              ? plural(going, { one: '# person went', other: '# people went' })
-              : plural(going, { one: '# person going', other: '# people going' })}
+            {factLine(
+              isPast
+                ? plural(going, { one: '# person went', other: '# people went' })
+                : plural(going, { one: '# person going', other: '# people going' }),
+              notAnswered(trip.memberCount - trip.answeredCount),
+            )}
           </Text>
         </Stack>
       ) : (
@@ -63,7 +69,8 @@ function Progress({ trip, width }: Pick<Props, 'trip' | 'width'>) {
   const { t } = useLingui();
   const format = useDateFormat();
   const { lead, answered, answeredCount, memberCount, answerBy, outlook } = trip;
-  const day = answerBy ? format.dayWithWeekday(answerBy) : '';
+  const today = useToday();
+  const day = answerBy && answerBy >= today ? format.dayWithWeekday(answerBy) : '';
   // Until someone has answered or marked a day, the first dates are the best only by default.
   const hasNews = answeredCount > 0 || /[^9]/.test(outlook);
   return (

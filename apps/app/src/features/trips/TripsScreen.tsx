@@ -3,7 +3,7 @@ import { initialOf } from '@tripspan/core';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { Platform, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../state/OfflineBanner';
 import { useAction } from '../../state/useAction';
 import { useClient, useClientState, useOnline, useUser } from '../../state/useClient';
@@ -114,7 +114,12 @@ export function TripsScreen({ onOpen, onCreate, onJoin, onProfile, onAddSignIn }
           onOpen={onOpen}
         />
       ) : (
-        <ScrollView contentContainerStyle={styles.fill}>
+        <ScrollView
+          contentContainerStyle={styles.fill}
+          refreshControl={
+            <RefreshControl refreshing={refresh.pending} onRefresh={() => refresh.run()} />
+          }
+        >
           {isEmpty ? (
             <EmptyState
               icon={CalendarRange}

@@ -10,7 +10,7 @@ import { useClientState, useOnline, useUser } from '../../../state/useClient';
 import { useDateFormat } from '../../../trip/dates/useDateFormat';
 import { useRanking } from '../../../trip/useRanking';
 import { ownMember } from '../own-marks';
-import { useBulkChange } from '../useBulkChange';
+import { useBulkChange } from '../../../trip/useBulkChange';
 import { Strip } from './Strip';
 
 interface Props {

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { HolidayPlace } from '@tripspan/core';
+import { foldText, type HolidayPlace } from '@tripspan/core';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -49,13 +49,6 @@ export function HolidaySheet({ onClose }: { onClose: () => void }) {
 }
 
 /** "osterreich" finds Österreich. */
-const plain = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
-
 function Countries({ onPick }: { onPick: (country: HolidayPlace) => void }) {
   const { t } = useLingui();
   const loading = usePlaces();
@@ -64,11 +57,11 @@ function Countries({ onPick }: { onPick: (country: HolidayPlace) => void }) {
   if (!loading.outcome || 'error' in loading.outcome) return <NotLoaded {...loading} />;
 
   const { places } = loading.outcome;
-  const sought = plain(search);
+  const sought = foldText(search);
   const suggested = places.filter(({ code }) => code === current || code === device.country());
   const listed = places.filter((place) =>
     sought
-      ? plain(place.name).includes(sought) || plain(place.code) === sought
+      ? foldText(place.name).includes(sought) || foldText(place.code) === sought
       : !suggested.includes(place),
   );
   const rowOf = (place: HolidayPlace) => (

@@ -2,7 +2,7 @@ import type { Span } from '@tripspan/core';
 import { useMemo } from 'react';
 import { useClient } from '../../../state/useClient';
 import { ownStatus } from '../own-marks';
-import { useBulkChange } from '../useBulkChange';
+import { useBulkChange } from '../../../trip/useBulkChange';
 import { createBrush, type Brush } from './brush';
 
 /** A brush that paints the user's own marks. */

@@ -18,7 +18,7 @@ import { Sheet } from '../../../ui/Sheet';
 import { Inline } from '../../../ui/Stack';
 import { HolidaySheet } from '../holidays/HolidaySheet';
 import type { Brush } from '../painting/brush';
-import { useBulkChange } from '../useBulkChange';
+import { useBulkChange } from '../../../trip/useBulkChange';
 import { CopySheet } from './CopySheet';
 import { MonthsSheet, WeekdaysSheet } from './PatternSheets';
 

@@ -2,8 +2,8 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { MarkChange } from '@tripspan/core';
 import { useCallback } from 'react';
-import { useClient } from '../../state/useClient';
-import { showToast } from '../../ui/toast';
+import { useClient } from '../state/useClient';
+import { showToast } from '../ui/toast';
 
 /** Applies changes as one batch, says how many days they changed, and offers Undo. */
 export function useBulkChange(groupId: string): (changes: readonly MarkChange[]) => void {

@@ -1,0 +1,56 @@
+import { signIn } from '../../harness/api.ts';
+import { daysFromNow, seedTrip } from '../../harness/seed.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { button, openTab } from '../support/screens.ts';
+
+test('a Retry goes once the save has worked, so it cannot make a second trip', async ({
+  open,
+  server,
+}) => {
+  const page = await open('/trips/new', {
+    as: await signIn(server.url, 'Sam'),
+    serviceWorkers: 'block',
+  });
+  await page.getByRole('textbox', { name: 'Trip name' }).fill('Lisbon');
+  await page.route('/groups', (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.continue(),
+  );
+  await button(page, 'Save').click();
+  await expect(button(page, 'Retry')).toBeVisible();
+
+  await page.unrouteAll();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Lisbon' })).toBeVisible();
+  expect(await button(page, 'Retry').count()).toBe(0);
+});
+
+test('after the window widens, only spans with new days count people as silent', async ({
+  open,
+  server,
+}) => {
+  const { owner, path, group } = await seedTrip(server.url, { days: 3, answered: 2 });
+  await owner.must('PATCH', path, { windowEnd: daysFromNow(10) });
+  const rows = (
+    await openTab(await open(`/trips/${group.id}`, { as: owner }), 'Best dates')
+  ).getByTestId('span-row');
+  await expect(rows).toHaveCount(2);
+  await expect(rows.filter({ hasText: '2 not answered' })).toHaveCount(1);
+});
+
+test('a confirmed trip with no other span left shows its dates, and who never answered', async ({
+  open,
+  server,
+}) => {
+  const settings = { windowStart: daysFromNow(7), windowEnd: daysFromNow(9) };
+  const { owner, path, group } = await seedTrip(server.url, { answered: 1, settings });
+  await owner.must('POST', `${path}/confirm`, {
+    start: settings.windowStart,
+    end: settings.windowEnd,
+  });
+  const otherWeekday = new Date(daysFromNow(8)).getUTCDay() || 7;
+  await owner.must('PATCH', path, { startWeekdays: [otherWeekday] });
+
+  const page = await open(`/trips/${group.id}`, { as: owner });
+  await expect(button(page, /2 going · 1 not answered/)).toBeVisible();
+  await expect((await openTab(page, 'Best dates')).getByTestId('span-row')).toHaveCount(1);
+});
