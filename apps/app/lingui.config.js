@@ -6,5 +6,9 @@ module.exports = {
   catalogs: [{ path: '<rootDir>/src/locales/{locale}', include: ['<rootDir>/src'] }],
   catalogsMergePath: '<rootDir>/src/locales/compiled/{locale}',
   compileNamespace: 'json',
-  format: formatter({ origins: false }),
+  format: formatter({
+    origins: false,
+    printPlaceholdersInComments: false,
+    customHeaderAttributes: { 'Last-Translator': 'model-translated' },
+  }),
 };
