@@ -1,3 +1,5 @@
+import { appleAuth } from '@invertase/react-native-apple-authentication';
+import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { pick } from '@react-native-documents/picker';
 import { screen } from '@testing-library/react-native/pure';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
@@ -131,4 +133,30 @@ test('Join and Profile', async () => {
 
   await eventually(() => screen.getByLabelText('Email'));
   await eventually(async () => expect(await ports.vault.read()).toBeNull());
+});
+
+test('the vendors’ buttons: cancelling is silent, and a failure offers Retry', async () => {
+  const { http } = ports;
+  const network = jest.spyOn(ports, 'http').mockImplementation(async (request) => {
+    const answer = await http(request);
+    if (!request.url.endsWith('/config')) return answer;
+    const config = JSON.parse(answer.text);
+    Object.assign(config.signIn, { apple: { native: true }, google: { webClientId: 'web' } });
+    return { ...answer, text: JSON.stringify(config) };
+  });
+  const [button, vendor] = Platform.select({
+    ios: ['Apple’s button', appleAuth.performRequest.mockRejectedValueOnce({ code: '1001' })],
+    android: ['Google’s button', GoogleSignin.signIn.mockResolvedValueOnce({ type: 'cancelled' })],
+  });
+  vendor.mockRejectedValueOnce(new Error('No answer'));
+  await launch();
+
+  await press(new RegExp(button, 'i'));
+  await find('button', new RegExp(button, 'i'));
+  expect(screen.queryByText('Retry')).toBeNull();
+  await press(new RegExp(button, 'i'));
+
+  await see('Retry');
+  expect(vendor).toHaveBeenCalledTimes(2);
+  network.mockRestore();
 });

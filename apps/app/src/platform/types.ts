@@ -1,6 +1,7 @@
 /** What each module of this folder offers. A phone's `x.ts` and the web's `x.web.ts` share one type. */
 import type { AuthProvider, Ports, Unsubscribe } from '@tripspan/client';
 import type { Locale, ServerConfig, Weekday } from '@tripspan/core';
+import type { ComponentType } from 'react';
 
 export type CreatePorts = (options: { locale: () => Locale }) => Ports;
 
@@ -19,6 +20,15 @@ export interface SignInOption {
 
 /** The providers that both this device and the server have. It starts loading what they need. */
 export type SignInOptions = (config: ServerConfig) => SignInOption[];
+
+export interface VendorButtonProps {
+  name: SignInOption['name'];
+  pending: boolean;
+  onPress: () => void;
+}
+
+/** Apple's or Google's own button, which the stores expect. Null on the web, where the app draws one. */
+export type VendorButtonOrNone = ComponentType<VendorButtonProps> | null;
 
 /** Opens the share sheet or, in a browser that has none, copies the text. */
 export type ShareText = (text: string) => Promise<'shared' | 'copied' | 'cancelled'>;

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useMemo } from 'react';
 import { signInOptions } from '../../platform/sign-in';
+import { VendorButton } from '../../platform/sign-in/VendorButton';
 import type { SignInOption } from '../../platform/types';
 import { useAction } from '../../state/useAction';
 import { useClient, useClientState } from '../../state/useClient';
@@ -34,6 +35,9 @@ function ProviderButton({ name, provider }: SignInOption) {
     const credential = provider.signIn();
     return credential.then(() => client.auth.signIn({ signIn: () => credential }));
   });
+  if (VendorButton) {
+    return <VendorButton name={name} pending={signIn.pending} onPress={() => signIn.run()} />;
+  }
   return (
     <Button
       kind="secondary"

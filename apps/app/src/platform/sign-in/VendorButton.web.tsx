@@ -1,0 +1,3 @@
+import type { VendorButtonOrNone } from '../types';
+
+export const VendorButton: VendorButtonOrNone = null;
