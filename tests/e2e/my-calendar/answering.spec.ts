@@ -2,11 +2,14 @@ import { daysOf, weekdayOf, windowOf } from '@tripspan/core';
 import { button, dayAt } from '../support/screens.ts';
 import { expect, marked, test, watchBatches } from './fixtures.ts';
 
-/** Counts every touch since the page loaded. */
-async function countTaps(page) {
+/** A sheet that is still rising can make a scripted tap miss, and the second try would count. */
+const STILL = { reducedMotion: 'reduce' } as const;
+
+/** The text under every touch from now on. */
+async function watchTaps(page) {
   await page.evaluate(() => {
-    window.taps = 0;
-    addEventListener('touchstart', () => window.taps++, true);
+    window.taps = [];
+    addEventListener('touchstart', ({ target }) => window.taps.push(target.textContent), true);
   });
   return () => page.evaluate(() => window.taps);
 }
@@ -19,8 +22,8 @@ async function joinByTouch(page) {
 
 test('"all but these 5 days" takes 7 taps from the link', async ({ createTrip, open }) => {
   const trip = await createTrip();
-  const page = await open(trip.inviteLink);
-  const taps = await countTaps(page);
+  const page = await open(trip.inviteLink, STILL);
+  const taps = await watchTaps(page);
   const days = ['2027-03-02', '2027-03-09', '2027-03-13', '2027-03-24', '2027-03-31'];
 
   await joinByTouch(page);
@@ -29,13 +32,13 @@ test('"all but these 5 days" takes 7 taps from the link', async ({ createTrip, o
 
   await expect.poll(trip.memberNamed).toMatchObject({ answered: true });
   expect(await trip.marksOf()).toEqual(marked(days));
-  expect(await taps()).toBe(7);
+  expect(await taps()).toHaveLength(7);
 });
 
 test('"only at weekends" for a year takes 4 taps from the link', async ({ createTrip, open }) => {
   const trip = await createTrip({ windowEnd: '2028-02-28' });
-  const page = await open(trip.inviteLink);
-  const taps = await countTaps(page);
+  const page = await open(trip.inviteLink, STILL);
+  const taps = await watchTaps(page);
   const batches = watchBatches(page);
 
   await joinByTouch(page);
@@ -47,7 +50,7 @@ test('"only at weekends" for a year takes 4 taps from the link', async ({ create
   await expect.poll(trip.memberNamed).toMatchObject({ answered: true });
   expect(await trip.marksOf()).toEqual(marked(weekdays));
   expect(batches[0]).toHaveLength(weekdays.length);
-  expect(await taps()).toBe(4);
+  expect(await taps()).toEqual(['Join', 'Quick fill', 'Weekends only', 'I’m done']);
 });
 
 test('past days and days outside the window cannot be marked', async ({

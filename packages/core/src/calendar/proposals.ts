@@ -7,7 +7,7 @@ import type { Occurrence } from './types.ts';
 /** An evening that runs past midnight is still a short event. */
 const SHORT_MS = 12 * 3_600_000;
 
-export type EventKind = 'allDay' | 'long' | 'birthday' | 'short';
+type EventKind = 'allDay' | 'long' | 'birthday' | 'short';
 
 /** What one event, with all its repeats, would mark. */
 export interface Proposal {

@@ -7,12 +7,23 @@ import {
   type OwnMarks,
 } from '@tripspan/core';
 
+// Every day of the calendar asks at every change, so the search is done once.
+const found = new WeakMap<object, CompactMember | undefined>();
+
 /** The signed-in user, as a member of a group that is loaded. */
 export function ownMember(
   { groups, user }: ClientState,
   groupId: string,
 ): CompactMember | undefined {
-  return groups[groupId]?.snapshot?.members.find(({ userId }) => userId === user?.id);
+  const members = groups[groupId]?.snapshot?.members;
+  if (!members || !user) return undefined;
+  if (found.get(members)?.userId !== user.id) {
+    found.set(
+      members,
+      members.find(({ userId }) => userId === user.id),
+    );
+  }
+  return found.get(members);
 }
 
 export function ownMarks(state: ClientState, groupId: string): OwnMarks | null {

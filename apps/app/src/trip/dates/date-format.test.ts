@@ -27,6 +27,10 @@ test.each([
   expect(createDateFormat('en-GB', '2027').span({ start, end })).toBe(expected);
 });
 
+test('a year adds no comma to one end of a span', () => {
+  expect(createDateFormat('en-GB', '2026').spanWithWeekdays(april)).toBe('Sat 3 – Mon 5 Apr 2027');
+});
+
 test.each(['th-TH', 'fa-IR', 'ar-SA'])('%s stays in the Gregorian calendar', (locale) => {
   const format = createDateFormat(locale, '2026');
   expect(format.day('2027-05-15').match(/\d+/g)).toEqual(['15', '2027']);

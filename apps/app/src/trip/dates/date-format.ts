@@ -52,8 +52,13 @@ export function createDateFormat(locale: string, thisYear: string): DateFormat {
   const month = /\d[./-]\d/.test(sample) ? 'long' : 'short';
 
   const yearOf = (day: Day): Options => (day.startsWith(thisYear) ? {} : { year: 'numeric' });
-  const dated = (day: Day, weekday: Options) =>
-    format(day, { ...weekday, day: 'numeric', month, ...yearOf(day) });
+  function dated(day: Day, weekday: Options, year = yearOf(day)): string {
+    const plain = format(day, { ...weekday, day: 'numeric', month });
+    if (!year.year) return plain;
+    const full = format(day, { ...weekday, day: 'numeric', month, ...year });
+    // British English puts a comma after the weekday only beside a year, which looks odd in a span.
+    return dayComesFirst && !plain.includes(',') ? full.replace(',', '') : full;
+  }
 
   // Hermes has no formatRange.
   function range({ start, end }: Span, weekday: Options): string {
@@ -71,8 +76,7 @@ export function createDateFormat(locale: string, thisYear: string): DateFormat {
     }
     if (start.slice(0, 4) === end.slice(0, 4))
       return `${format(start, withMonth)} – ${dated(end, weekday)}`;
-    const withYear: Options = { ...withMonth, year: 'numeric' };
-    return `${format(start, withYear)} – ${format(end, withYear)}`;
+    return [start, end].map((day) => dated(day, weekday, { year: 'numeric' })).join(' – ');
   }
 
   return {

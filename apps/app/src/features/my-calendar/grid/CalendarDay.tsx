@@ -1,6 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react';
-import { spanHas, type Day } from '@tripspan/core';
+import { daysBetween, spanHas, statusAt, type Day } from '@tripspan/core';
 import { memo } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,7 +11,7 @@ import { DayNumeral } from '../../../trip/month-grid/DayNumeral';
 import { makeStyles } from '../../../ui/theme';
 import { radius } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
-import { ownStatus } from '../own-marks';
+import { ownMember } from '../own-marks';
 import { isUnderStroke, previewOf } from '../painting/brush';
 import { useCalendar } from './calendar-context';
 import { DayTile, RIBBON_LANE } from './DayTile';
@@ -41,7 +41,8 @@ export const CalendarDay = memo(function CalendarDay({ day, holiday, isNew, isTa
   const isMarkable = markable !== null && spanHas(markable, day);
   const isPast = inWindow && !isMarkable;
 
-  const saved = useClientState((state) => ownStatus(state, groupId, day));
+  const offset = daysBetween(window.start, day);
+  const saved = useClientState((state) => statusAt(ownMember(state, groupId)?.days ?? '', offset));
   const preview = useStore(brush.store, (state) => (isMarkable ? previewOf(state, day) : null));
   const underStroke = useStore(brush.store, (state) => isUnderStroke(state, day));
   const status = preview ?? saved;

@@ -1,6 +1,6 @@
 import { spanHas, type Day, type Span } from '@tripspan/core';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { MonthGrid } from '../../../trip/month-grid/MonthGrid';
 import { Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -11,6 +11,9 @@ import { CalendarDay } from './CalendarDay';
 import { TILE_INSET } from './DayTile';
 import type { MonthLayout } from './layout';
 import { MonthRibbon } from './MonthRibbon';
+
+/** Otherwise a browser searches a whole year's days for the one under each touch. */
+const SKIPPED_OFF_SCREEN: object = Platform.OS === 'web' ? { contentVisibility: 'auto' } : {};
 
 interface Props {
   month: MonthLayout;
@@ -28,7 +31,7 @@ export const Month = memo(function Month({ month, isMounted, tabStop, answeredFo
   const { span, weeks, holidays, height } = month;
   const showsYear = span.start <= window.start || span.start.endsWith('-01-01');
   return (
-    <View style={{ height }}>
+    <View style={[SKIPPED_OFF_SCREEN, { height, paddingHorizontal: metrics.margin }]}>
       <View style={[styles.line, { height: metrics.headingHeight }]}>
         <Text level={2} variant="heading" numberOfLines={1}>
           {showsYear ? format.monthAndYear(span.start) : format.month(span.start)}

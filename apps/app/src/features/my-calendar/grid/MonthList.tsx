@@ -70,7 +70,6 @@ export function MonthList({ groupId, window, markable, metrics, brush, height }:
           showsVerticalScrollIndicator={false}
           tabIndex={markable ? undefined : 0}
           contentOffset={{ x: 0, y: openingTop }}
-          contentContainerStyle={{ paddingHorizontal: metrics.margin }}
           scrollEventThrottle={16}
           onScroll={({ nativeEvent: { contentOffset } }) => {
             scrollTop.current = contentOffset.y;
@@ -89,7 +88,11 @@ export function MonthList({ groupId, window, markable, metrics, brush, height }:
               />
             ))}
           </View>
-          {holidays && <HolidayCredit />}
+          {holidays && (
+            <View style={{ paddingHorizontal: metrics.margin }}>
+              <HolidayCredit />
+            </View>
+          )}
         </ScrollView>
       </DragSurface>
     </CalendarContext>

@@ -58,6 +58,8 @@ export function createBrush(canvas: Canvas) {
   const { markable } = canvas;
   let lastTapped: Day | null = null;
 
+  // Replacing the state with itself wakes no day.
+  const rest = () => setState(AT_REST, true);
   const shownOn = (day: Day) => previewOf(getState(), day) ?? canvas.statusOf(day);
 
   function strokeFrom(from: Day): Stroke {
@@ -77,7 +79,7 @@ export function createBrush(canvas: Canvas) {
     }
     if (from === to) canvas.cycle(from);
     else canvas.apply(fillSpan(span, status));
-    setState(AT_REST);
+    rest();
   }
 
   /** With `extending` (the Shift key), the days from the last tap to this one become like that one. */
@@ -120,8 +122,8 @@ export function createBrush(canvas: Canvas) {
     saveOnlyDays: () => {
       const { onlyDays } = getState();
       if (markable && onlyDays) canvas.apply(onlyTheseDays(markable, onlyDays));
-      setState(AT_REST);
+      rest();
     },
-    cancel: () => setState(AT_REST),
+    cancel: rest,
   };
 }
