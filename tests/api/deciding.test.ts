@@ -1,4 +1,4 @@
-import { MS_PER_DAY, spanFrom, weekdayOf } from '@tripspan/core';
+import { addDays, earliestToday, MS_PER_DAY, spanFrom, weekdayOf } from '@tripspan/core';
 import { afterAll, describe, expect, test } from 'vitest';
 import { sendDueReminders } from '../../apps/server/src/groups/reminders.ts';
 import {
@@ -158,13 +158,15 @@ describe('deciding together', () => {
 });
 
 describe('after confirming', () => {
-  test('the owner hears of a drop-out once, and not of maybes or other days', async () => {
+  test('the owner hears of a drop-out once, and not of maybes, other days or second thoughts', async () => {
     const { ana, ben, mark, confirm, heard } = await threeFriends();
     await confirm(0);
     await heard();
     await mark(ben, 0, 'maybe');
     await mark(ben, 5);
     for (const status of ['unavailable', null, 'unavailable']) await mark(ana, 1, status);
+    for (const status of ['unavailable', 'maybe']) await mark(ben, 2, status);
+    server.skipAhead(HOUR);
     expect(await heard()).toMatchObject([
       [{ type: 'dropped_out', body: expect.stringMatching(/^Ana can no longer make it: /) }],
       [],
@@ -189,4 +191,26 @@ describe('after confirming', () => {
       { type: 'dropped_out', body: expect.stringMatching(/^Someone /) },
     ]);
   });
+});
+
+test('a member is never also expected, however their name got on the list', async () => {
+  const { sam, ana, trip } = await threeFriends({ expectedNames: ['SAM', 'Ana', 'Cyrus'] });
+  const expected = async () => (await snapshotOf(sam, trip)).group.expectedNames;
+  expect(await expected()).toEqual(['Cyrus']);
+  await sam.must('PATCH', trip.path, { expectedNames: ['Cyrus', 'ben', 'Dev'] });
+  await ana.must('PATCH', '/users/me', { displayName: 'Cyrus' });
+  expect(await expected()).toEqual(['Dev']);
+});
+
+test('the reminder waits while the owner is alone', async () => {
+  const [sam, ana] = await Promise.all(['Sam', 'Ana'].map((name) => signIn(server.url, name)));
+  const trip = await tripOf(sam, [], {
+    answerBy: addDays(earliestToday(server.context.now()), 1),
+    ...windowOfDays(300),
+  });
+  await sendDueReminders(server.context);
+  await ana.must('POST', '/groups/join', { code: trip.inviteCode });
+  const { notices } = await listenForNotices(server, ana);
+  await sendDueReminders(server.context);
+  await eventually(notices).toMatchObject([{ type: 'reminder' }]);
 });

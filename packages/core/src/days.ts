@@ -24,9 +24,9 @@ export function toDay(dayNumber: DayNumber): Day {
   return new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10);
 }
 
-/** True for a date that exists. The round trip refuses 30 February, which parsers roll over. */
+/** True for a date that exists, in the years 1000–2999. The round trip refuses 30 February, which parsers roll over. */
 export function isDay(value: unknown): value is Day {
-  if (typeof value !== 'string' || !/^[1-9]\d{3}-\d{2}-\d{2}$/.test(value)) return false;
+  if (typeof value !== 'string' || !/^[12]\d{3}-\d{2}-\d{2}$/.test(value)) return false;
   const dayNumber = toDayNumber(value);
   return Number.isInteger(dayNumber) && toDay(dayNumber) === value;
 }

@@ -9,7 +9,7 @@ export function tripCalendar(
   context: Context,
   group: Pick<
     GroupRow,
-    'id' | 'name' | 'confirmedStart' | 'confirmedEnd' | 'confirmations' | 'updatedAt'
+    'id' | 'name' | 'confirmedStart' | 'confirmedEnd' | 'eventRevision' | 'updatedAt'
   >,
 ): string {
   const span = confirmedSpanOf(group);
@@ -17,7 +17,7 @@ export function tripCalendar(
   const calendar = ical({ prodId: { company: 'Tripspan', product: 'Tripspan' } });
   calendar.createEvent({
     id: `${group.id}@tripspan`,
-    sequence: group.confirmations - 1,
+    sequence: group.eventRevision - 1,
     stamp: new Date(group.updatedAt),
     allDay: true,
     start: new Date(span.start),

@@ -7,17 +7,12 @@ export async function confirm(change: Change, span: Span): Promise<Group> {
   const [snapshot] = await loadSnapshots(db, [group.id], context.origin());
   refuseIf(confirmProblem(snapshot!, span, earliestToday(context.now())));
 
-  await db
-    .updateTable('memberships')
-    .set({ toldDroppedOutAt: null })
-    .where('groupId', '=', group.id)
-    .execute();
   await tellEveryone(change, 'confirmed');
   return saveGroup(change, {
     status: 'confirmed',
     confirmedStart: span.start,
     confirmedEnd: span.end,
-    confirmations: group.confirmations + 1,
+    eventRevision: group.eventRevision + 1,
   });
 }
 

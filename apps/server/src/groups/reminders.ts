@@ -1,6 +1,7 @@
 import { earliestToday, MS_PER_DAY, Refusal } from '@tripspan/core';
 import type { Context } from '../context.ts';
 import { inTransaction } from '../db/transaction.ts';
+import { membershipsOf } from '../members/access.ts';
 import { silentUserIds } from '../members/answers.ts';
 import { lockGroup, saveGroup, tell, type Change } from './change.ts';
 
@@ -40,10 +41,12 @@ export async function sendDueReminders(context: Context): Promise<void> {
       const change = await lockGroup(tx, id);
       // Another node may have been here first.
       if (!change?.group.remindOn || change.group.remindOn > today) return;
-      await saveGroup(change, { remindOn: null });
       const { status, answerBy } = change.group;
-      if (status === 'planning' && answerBy && answerBy >= today)
-        await tell(change, 'reminder', await silentUserIds(change));
+      const isWanted = status === 'planning' && answerBy !== null && answerBy >= today;
+      // Kept for the friends who are about to join.
+      if (isWanted && (await membershipsOf(tx.db, id)).length === 1) return;
+      await saveGroup(change, { remindOn: null });
+      if (isWanted) await tell(change, 'reminder', await silentUserIds(change));
     });
   }
 }

@@ -16,6 +16,7 @@ import type { GroupRow } from '../db/tables/groups.ts';
 import { inTransaction } from '../db/transaction.ts';
 import { addMember, lockJoiner, refuseGuest, refuseTooManyGroups } from '../members/admission.ts';
 import { askAgain } from '../members/answers.ts';
+import { strikeOffMembers } from '../members/expected.ts';
 import { refuseIf, saveGroup, type Change } from './change.ts';
 import { reopen } from './confirming.ts';
 import { newInvite } from './invites.ts';
@@ -78,12 +79,14 @@ export function createGroup(context: Context, userId: string, given: NewGroup): 
       status: 'planning',
       confirmedStart: null,
       confirmedEnd: null,
-      confirmations: 0,
+      eventRevision: 0,
       createdAt: now,
       updatedAt: now,
     };
     await tx.db.insertInto('groups').values(group).execute();
-    await addMember({ ...tx, group }, userId, now);
+    const change = { ...tx, group };
+    await addMember(change, userId, now);
+    await strikeOffMembers(change);
     return toGroup(group, context.origin());
   });
 }
@@ -98,7 +101,10 @@ export async function editGroup(change: Change, edit: Partial<GroupSettings>): P
   const confirmed = confirmedSpanOf(group);
   if (confirmed && !spanCovers(windowOf(after), confirmed)) await reopen(change);
   const remindOn = after.answerBy === before.answerBy ? group.remindOn : remindOnFor(after);
-  await saveGroup(change, { ...toColumns(after), remindOn });
+  const eventRevision =
+    group.eventRevision + Number(after.name !== before.name && confirmed !== null);
+  await saveGroup(change, { ...toColumns(after), remindOn, eventRevision });
+  await strikeOffMembers(change);
   await askAgain(change);
   return toGroup(group, context.origin());
 }

@@ -41,8 +41,8 @@ function publicHolidays(place: string, year: number, locale: Locale): Holiday[] 
   const region = Object.keys(regionsOf(country)).find((code) => code.toUpperCase() === regionCode);
   if (!(country in catalogue.getCountries()) || (regionCode && !region)) throw unknownPlace(place);
 
-  return new Holidays({ country, state: region }, { types: ['public'] })
-    .getHolidays(year, locale)
+  return new Holidays({ country, state: region }, { types: ['public'], languages: [locale, 'en'] })
+    .getHolidays(year)
     .flatMap(({ date, start, end, name }) => {
       // Rounding up from three quarters keeps a day of 23 hours, and drops a free afternoon.
       const length = Math.floor((end.getTime() - start.getTime()) / MS_PER_DAY + 0.25);

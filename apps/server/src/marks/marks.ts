@@ -2,7 +2,7 @@ import { addDays, LIMITS, Refusal, spanHas, type MarkChange } from '@tripspan/co
 import type { MemberKey } from '../db/tables/groups.ts';
 import type { Database } from '../db/tables/index.ts';
 import type { MemberChange } from '../groups/change.ts';
-import { tellIfDroppingOut } from '../members/drop-outs.ts';
+import { watchingForDropOut } from '../members/drop-outs.ts';
 
 /** At most two statements, however many days change. Each date may come once. */
 export async function writeMarks(
@@ -55,6 +55,5 @@ export async function setMarks(
   }
 
   const lastPerDay = [...new Map(inOrder.map((mark) => [mark.date, mark])).values()];
-  await tellIfDroppingOut(change, lastPerDay);
-  await writeMarks(db, membership, lastPerDay);
+  await watchingForDropOut(change, lastPerDay, () => writeMarks(db, membership, lastPerDay));
 }

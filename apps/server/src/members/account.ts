@@ -6,13 +6,14 @@ import { answeredForOf, timestamp } from '../groups/views.ts';
 import { writeMarks } from '../marks/marks.ts';
 import { findMembership, saveMembership } from './access.ts';
 import { tellIfAllAnswered } from './answers.ts';
+import { strikeOffMembers } from './expected.ts';
 import { endMembership } from './leaving.ts';
 
 /** Locks the user's groups one at a time in id order, which is what keeps two nodes from deadlock. */
 async function forEachGroupOf(
   tx: Transaction,
   userId: string,
-  work?: (change: Change) => Promise<void>,
+  work: (change: Change) => Promise<void>,
 ): Promise<void> {
   const rows = await tx.db
     .selectFrom('memberships')
@@ -21,13 +22,13 @@ async function forEachGroupOf(
     .execute();
   for (const groupId of rows.map((row) => row.groupId).sort()) {
     const change = await lockGroup(tx, groupId);
-    if (change) await work?.(change);
+    if (change) await work(change);
   }
 }
 
 /** After a rename, which every snapshot of theirs shows. */
 export function touchGroupsOf(tx: Transaction, userId: string): Promise<void> {
-  return forEachGroupOf(tx, userId);
+  return forEachGroupOf(tx, userId, strikeOffMembers);
 }
 
 export function endAllMemberships(tx: Transaction, userId: string): Promise<void> {

@@ -6,9 +6,9 @@ import type { Database } from '../db/tables/index.ts';
 import type { Transaction } from '../db/transaction.ts';
 import { lockGroup, saveGroup, tell, type Change } from '../groups/change.ts';
 import { findByCode } from '../groups/invites.ts';
-import { expectedNamesOf } from '../groups/views.ts';
 import { lockUser } from '../users/lock.ts';
 import { findMembership } from './access.ts';
+import { strikeOffMembers } from './expected.ts';
 
 type Joiner = Pick<UserRow, 'id' | 'authProvider'> & { displayName: string };
 
@@ -123,8 +123,8 @@ export async function admit(
     user.id,
     Math.max(context.now(), ...members.map(({ joinedAt }) => joinedAt + 1)),
   );
-  const stillExpected = expectedNamesOf(group).filter((name) => !sameName(name, user.displayName));
-  await saveGroup(change, { expectedNames: JSON.stringify(stillExpected), toldAllAnswered: 0 });
+  await strikeOffMembers(change);
+  if (group.toldAllAnswered) await saveGroup(change, { toldAllAnswered: 0 });
   await tell(change, 'joined', [group.ownerId], user.id);
   return group.id;
 }

@@ -1,10 +1,10 @@
 import { confirmedSpanOf, earliestToday, spanHas, type MarkChange } from '@tripspan/core';
 import type { MemberKey } from '../db/tables/groups.ts';
-import { tell, type Change, type MemberChange } from '../groups/change.ts';
-import { saveMembership } from './access.ts';
+import type { Change, MemberChange } from '../groups/change.ts';
+import { enqueueNotice, withdrawNotices } from '../notify/outbox.ts';
 
-/** Every third tap on a day passes through Unavailable, and the owner should not hear of each. */
-const QUIET_MS = 60 * 60_000;
+/** A day passes through Unavailable on its way to Maybe, and that is no news. */
+const SECOND_THOUGHTS_MS = 4000;
 
 /** Whether the trip is confirmed, not yet over, and this member is counted on for it. */
 export async function isGoing(
@@ -25,23 +25,28 @@ export async function isGoing(
   return !objection;
 }
 
-/** Call it before the marks are written. */
-export async function tellIfDroppingOut(
+/** Runs `write`, and tells the owner if its marks take this member out of the confirmed span. */
+export async function watchingForDropOut(
   change: MemberChange,
   marks: readonly MarkChange[],
+  write: () => Promise<void>,
 ): Promise<void> {
-  const { db, context, group, membership } = change;
+  const { context, group, membership } = change;
+  const { groupId, userId } = membership;
   const span = confirmedSpanOf(group);
-  const objects =
-    span && marks.some(({ date, status }) => status === 'unavailable' && spanHas(span, date));
-  const toldLately = context.now() - (membership.toldDroppedOutAt ?? 0) < QUIET_MS;
-  if (
-    !objects ||
-    toldLately ||
-    membership.userId === group.ownerId ||
-    !(await isGoing(change, membership))
-  )
-    return;
-  await saveMembership(db, membership, { toldDroppedOutAt: context.now() });
-  await tell(change, 'dropped_out', [group.ownerId], membership.userId);
+  if (!span || userId === group.ownerId || !marks.some(({ date }) => spanHas(span, date)))
+    return write();
+
+  const wasGoing = await isGoing(change, membership);
+  await write();
+  if (wasGoing === (await isGoing(change, membership))) return;
+  if (!wasGoing) return withdrawNotices(change, 'dropped_out', groupId, userId);
+  const dueAt = context.now() + SECOND_THOUGHTS_MS;
+  await enqueueNotice(change, {
+    type: 'dropped_out',
+    groupId,
+    userIds: [group.ownerId],
+    aboutUserId: userId,
+    dueAt,
+  });
 }

@@ -7,6 +7,8 @@ import { admit, findByLink, lockJoiner, refuseGuest } from './admission.ts';
 
 const what = 'wrong invite codes';
 export const GUESSES_BY_USER: Limit = { name: 'inviteUser', what, points: 20, seconds: 600 };
+/** Each join is a notice to an owner, so right codes have a limit too. */
+export const JOINS: Limit = { name: 'joins', what: 'tries to join', points: 100, seconds: 3600 };
 const GUESSES_BY_ADDRESS: Limit = { name: 'inviteAddress', what, points: 300, seconds: 600 };
 
 /** Counts first, so that guesses sent together cannot slip through, and gives back all but wrong ones. */
@@ -25,12 +27,13 @@ async function countingWrongGuesses<Result>(
   return result;
 }
 
-export function join(
+export async function join(
   context: Context,
   userId: string,
   ip: string,
   { code, secret }: BodyOf<'joinGroup'>,
 ): Promise<string> {
+  await context.limits.consume(JOINS, userId);
   return countingWrongGuesses(
     context,
     [

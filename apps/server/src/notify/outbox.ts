@@ -5,7 +5,7 @@ import type { Transaction } from '../db/transaction.ts';
 import { isMailed, reachOf } from './audience.ts';
 
 type Message = Pick<OutboxRow, 'lane' | 'type'> &
-  Partial<Pick<OutboxRow, 'userId' | 'groupId' | 'aboutUserId' | 'signInId' | 'text'>>;
+  Partial<Pick<OutboxRow, 'userId' | 'groupId' | 'aboutUserId' | 'signInId' | 'text' | 'dueAt'>>;
 
 interface NewNotice {
   type: NoticeType;
@@ -15,6 +15,8 @@ interface NewNotice {
   aboutUserId?: string;
   /** The device that made the change. */
   exceptSignInId?: string;
+  /** Until then it can be withdrawn. */
+  dueAt?: number;
 }
 
 /** Rows are written with the change that they tell of, and delivered once it has been committed. */
@@ -25,10 +27,10 @@ export async function enqueue(tx: Transaction, messages: Message[]): Promise<voi
     .insertInto('outbox')
     .values(
       messages.map((message) => ({
+        dueAt: now,
         ...message,
         id: newId(),
         attempts: 0,
-        dueAt: now,
         createdAt: now,
       })),
     )
@@ -57,4 +59,18 @@ export async function enqueueNotice(
 /** The one row that outlives an account. It names no user. */
 export function enqueueRevocation(tx: Transaction, appleGrant: string): Promise<void> {
   return enqueue(tx, [{ lane: 'apple', type: 'revocation', text: appleGrant }]);
+}
+
+export async function withdrawNotices(
+  { db }: Transaction,
+  type: NoticeType,
+  groupId: string,
+  aboutUserId: string,
+): Promise<void> {
+  await db
+    .deleteFrom('outbox')
+    .where('aboutUserId', '=', aboutUserId)
+    .where('groupId', '=', groupId)
+    .where('type', '=', type)
+    .execute();
 }

@@ -4,7 +4,7 @@ import type { Context } from '../context.ts';
 import { inTransaction, type Transaction } from '../db/transaction.ts';
 import { forgetRequests } from '../limits/requests.ts';
 import { endAllMemberships } from '../members/account.ts';
-import { GUESSES_BY_USER } from '../members/joining.ts';
+import { GUESSES_BY_USER, JOINS } from '../members/joining.ts';
 import { enqueueRevocation } from '../notify/outbox.ts';
 import { EXPORTS, REPORTS } from './limits.ts';
 import { lockUser } from './lock.ts';
@@ -18,7 +18,7 @@ export async function removeUser(tx: Transaction, userId: string): Promise<void>
 function forgetCounts({ limits }: Context, userId: string, emails: string[]): Promise<unknown> {
   return Promise.all([
     forgetRequests(limits, userId),
-    ...[EXPORTS, REPORTS, GUESSES_BY_USER].map((limit) => limits.forget(limit, userId)),
+    ...[EXPORTS, REPORTS, GUESSES_BY_USER, JOINS].map((limit) => limits.forget(limit, userId)),
     ...emails.flatMap((email) =>
       [CODES_SENT, WRONG_CODES].map(({ byEmail }) => limits.forget(byEmail, email)),
     ),

@@ -129,5 +129,5 @@ export const paramSchemas: Readonly<Record<string, Joi.Schema>> = {
   date: day,
   place: Joi.string()
     .uppercase()
-    .pattern(/^[A-Z]{2}(-[A-Z0-9]{1,8})?$/, 'country or region code'),
+    .pattern(/^[A-Z]{2}(-[A-Z0-9]{1,12})?$/, 'country or region code'),
 };

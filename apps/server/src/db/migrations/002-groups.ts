@@ -25,7 +25,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('status', 'text', notNull)
     .addColumn('confirmedStart', 'text')
     .addColumn('confirmedEnd', 'text')
-    .addColumn('confirmations', 'integer', notNull)
+    .addColumn('eventRevision', 'integer', notNull)
     .addColumn('createdAt', 'bigint', notNull)
     .addColumn('updatedAt', 'bigint', notNull)
     .execute();
@@ -45,7 +45,6 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('required', 'integer', notNull)
     .addColumn('partySize', 'integer', notNull)
     .addColumn('note', 'text')
-    .addColumn('toldDroppedOutAt', 'bigint')
     .addPrimaryKeyConstraint('membershipsKey', ['groupId', 'userId'])
     .execute();
   await schema.createIndex('membershipsByUser').on('memberships').column('userId').execute();

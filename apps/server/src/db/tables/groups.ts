@@ -25,8 +25,8 @@ export interface GroupRow {
   status: Group['status'];
   confirmedStart: Day | null;
   confirmedEnd: Day | null;
-  /** How often it has been confirmed, by which calendars tell the newer event. */
-  confirmations: number;
+  /** Rises with each confirmation and rename, by which calendars tell the newer event. */
+  eventRevision: number;
   createdAt: number;
   updatedAt: number;
 }
@@ -45,8 +45,6 @@ export interface MembershipRow extends MemberKey {
   required: number;
   partySize: number;
   note: string | null;
-  /** When the owner last heard that this member had dropped out of the confirmed span. */
-  toldDroppedOutAt: number | null;
 }
 
 export interface GroupTables {
