@@ -36,7 +36,7 @@ const AWKWARD_TEXT = [
 ];
 const AWKWARD_NUMBERS = [-1, 0, 0.5, 31, 51, 366, 2 ** 31, 2 ** 53 - 1, 2 ** 53, 1e308];
 
-export const anyText = fc.oneof(fc.constantFrom(...AWKWARD_TEXT), fc.string({ unit: 'binary' }));
+const anyText = fc.oneof(fc.constantFrom(...AWKWARD_TEXT), fc.string({ unit: 'binary' }));
 
 export const anyJson = fc.oneof(
   { arbitrary: anyText, weight: 3 },

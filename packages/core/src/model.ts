@@ -2,7 +2,7 @@ import type { Day, Span, Weekday } from './days.ts';
 import type { Locale } from './locales.ts';
 
 /** An ISO 8601 instant in UTC. */
-export type Timestamp = string;
+type Timestamp = string;
 
 export type Provider = 'apple' | 'google' | 'email';
 

@@ -14,7 +14,7 @@ const MIGRATIONS = {
   '004-rate-limits': rateLimits,
 };
 
-export const MIGRATION_TABLE = 'migrations';
+const MIGRATION_TABLE = 'migrations';
 
 /** Brings the schema up to date, or to the migration named. Nodes that start together take turns. */
 export async function migrate(

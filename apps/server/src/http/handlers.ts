@@ -4,7 +4,7 @@ import type { Context } from '../context.ts';
 import type { Prepared } from './prepared.ts';
 
 /** A request whose sender is known and whose input has passed its schemas. */
-export interface Request<Name extends RouteName> {
+interface Request<Name extends RouteName> {
   params: ParamsOf<Name>;
   query: QueryOf<Name>;
   body: BodyOf<Name>;
@@ -18,7 +18,7 @@ export interface Request<Name extends RouteName> {
 
 type RouteAccess<Name extends RouteName> = (typeof routes)[Name]['access'];
 
-export type Handler<Name extends RouteName> = (
+type Handler<Name extends RouteName> = (
   context: Context,
   request: Request<Name>,
 ) => AnswerOf<Name> | Prepared | Promise<AnswerOf<Name> | Prepared>;

@@ -12,7 +12,7 @@ import { strikeOffMembers } from './expected.ts';
 
 type Joiner = Pick<UserRow, 'id' | 'authProvider'> & { displayName: string };
 
-export const codeNotFound = () => new Refusal('not_found', 'Code not found');
+const codeNotFound = () => new Refusal('not_found', 'Code not found');
 
 export async function lockJoiner(tx: Transaction, userId: string): Promise<Joiner> {
   const { id, authProvider, displayName } = await lockUser(tx, userId);

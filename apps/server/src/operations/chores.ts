@@ -10,7 +10,7 @@ async function deleteExpiredCounters({ db }: Context): Promise<void> {
 }
 
 /** Each is safe to run on every node at once. */
-export async function runChores(context: Context): Promise<void> {
+async function runChores(context: Context): Promise<void> {
   for (const chore of [sendDueReminders, deleteExpired, deleteExpiredCounters]) {
     await chore(context).catch((err: unknown) =>
       context.log.warn({ err, chore: chore.name }, 'A chore failed'),

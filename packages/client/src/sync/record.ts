@@ -56,7 +56,7 @@ export function nextBatch(record: SyncRecord): MarkBatch | null {
   return batch;
 }
 
-export function seqsOf({ changes, answer }: MarkBatch): number[] {
+function seqsOf({ changes, answer }: MarkBatch): number[] {
   return [...changes, ...(answer ? [answer] : [])].map(({ seq }) => seq);
 }
 

@@ -108,5 +108,3 @@ export function createReplica(
     },
   };
 }
-
-export type Replica = ReturnType<typeof createReplica>;

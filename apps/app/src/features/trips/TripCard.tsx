@@ -1,4 +1,5 @@
 import { plural } from '@lingui/core/macro';
+import { useLingui as useLanguage } from '@lingui/react';
 import { useLingui } from '@lingui/react/macro';
 import { confirmedSpanOf, windowOf, type GroupSummary } from '@tripspan/core';
 import { memo } from 'react';
@@ -23,7 +24,7 @@ interface Props {
 
 export const TripCard = memo(function TripCard({ trip, isPast, width, onOpen }: Props) {
   // `plural` does not follow a change of language by itself.
-  useLingui();
+  useLanguage();
   const format = useDateFormat();
   const confirmed = confirmedSpanOf(trip);
   const { tripLength } = trip;
