@@ -24,7 +24,11 @@ export function createSteps(stage: Stage) {
     waiting.add(device);
     void action
       .catch((error) => assert(error instanceof Offline || error instanceof Refusal, error))
-      .then(() => waiting.delete(device));
+      .then(() => {
+        waiting.delete(device);
+        // The other tabs must hear of it before the user can get to them.
+        lastTab = null;
+      });
   }
 
   function signIn(tab: Tab, id: string): void {

@@ -48,8 +48,9 @@ export function createKeeper(context: Context, onSession: (session: Session) => 
     if (!token || !user || stopped) {
       // Each tab wipes once it has stopped writing, even if the record has already gone.
       const leaver = stored ? stored.state === 'signedOut' && stored.userId : session?.userId;
-      await endSession();
+      // The calendar goes first, since it would take no taps while the last ones are being saved.
       store.setState(SIGNED_OUT);
+      await endSession();
       if (leaver) await wipeUser(storage, leaver);
     } else if (session?.token === token) {
       store.setState({ user: stable(user, store.getState().user) });
