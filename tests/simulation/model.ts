@@ -161,5 +161,3 @@ export function createModel() {
       ),
   };
 }
-
-export type Model = ReturnType<typeof createModel>;

@@ -1,7 +1,7 @@
 import { setImmediate as drained } from 'node:timers/promises';
 import { seededRandom } from '../harness/random.ts';
 
-export const START_MS = Date.UTC(2030, 0, 1, 12);
+const START_MS = Date.UTC(2030, 0, 1, 12);
 
 /** The only source of time and chance in a run, which is what lets a seed be replayed. */
 export function createWorld(seed: number, trace?: (line: string) => void) {

@@ -122,7 +122,9 @@ export function createKeeper(context: Context, onSession: (session: Session) => 
       ? void (await apiFor(token)('signOut').catch(unlessEnded))
       : await apiFor(token)('getMe').catch(unlessEnded);
     await inTurn(async () => {
-      if ((await vault.read()) !== token) return;
+      const now = await read();
+      // The tab that is signing in may have finished meanwhile.
+      if (now.token !== token || now.account?.state !== account?.state) return;
       if (user) return adopt(token, user);
       await vault.write(null);
       await storage.update<Account>(keys.account, (stored) =>
