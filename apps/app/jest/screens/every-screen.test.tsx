@@ -48,7 +48,11 @@ async function openTrip() {
 async function visit(title, ...buttons) {
   for (const name of buttons) await press(name);
   await find('heading', title);
-  for (let presses = 0; sheets().length > 0 && presses < 3; presses++) await closeSheet();
+  for (let presses = 0; sheets().length > 0 && presses < 3; presses++) {
+    await closeSheet();
+    // Back may lead to the sheet before, which iOS shows a moment later.
+    await new Promise((resolve) => setTimeout(resolve, 100));
+  }
   expect(sheets()).toHaveLength(0);
 }
 

@@ -38,11 +38,13 @@ export function Sheet({ title, subtitle, onClose, footer, scroll = true, childre
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const floating = useWindowDimensions().width > COLUMN_WIDTH + 2 * space.xl;
-  const translateY = useRise();
+  const visible = useTurnToShow();
+  const translateY = useRise(visible);
   const paddingBottom = space.l + (footer ? 0 : insets.bottom);
   return (
     <Modal
       transparent
+      visible={visible}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
@@ -105,16 +107,29 @@ export function Sheet({ title, subtitle, onClose, footer, scroll = true, childre
   );
 }
 
-function useRise(): Animated.Value {
+const DISMISSAL_MS = 50;
+
+/** iOS may refuse a sheet while the one that it replaces is still going, and nothing would try again. */
+function useTurnToShow(): boolean {
+  const [visible, setVisible] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    const timer = setTimeout(() => setVisible(true), DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return visible;
+}
+
+function useRise(visible: boolean): Animated.Value {
   const still = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(still ? 0 : space.xl));
   useEffect(() => {
+    if (!visible) return;
     Animated.timing(offset, {
       toValue: 0,
       duration: MOTION_MS,
       useNativeDriver: Platform.OS !== 'web',
     }).start();
-  }, [offset]);
+  }, [offset, visible]);
   return offset;
 }
 
