@@ -16,6 +16,7 @@ import { Button } from '../../../ui/Button';
 import { Row, RowGroup } from '../../../ui/Row';
 import { Sheet } from '../../../ui/Sheet';
 import { Inline } from '../../../ui/Stack';
+import { hideToast } from '../../../ui/toast';
 import { HolidaySheet } from '../holidays/HolidaySheet';
 import type { Brush } from '../painting/brush';
 import { useBulkChange } from '../../../trip/useBulkChange';
@@ -56,6 +57,8 @@ export function QuickFill({ groupId, markable, brush, onOpenParty, onClose }: Pr
 
   function leaveFor(action: () => void) {
     brush.cancel();
+    // An earlier toast would cover what the footer says next.
+    hideToast();
     onClose();
     action();
   }
