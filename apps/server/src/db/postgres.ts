@@ -29,6 +29,7 @@ export function openPool(url: string, max: number, { patient = false } = {}): pg
     max,
     idleTimeoutMillis: 300_000,
     // A node that vanishes inside a transaction must not keep its locks.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it, although its types do not say so
     onConnect: (client) => client.query("set idle_in_transaction_session_timeout = '30s'"),
   });
   // A lost connection fails the query that is using it. Unheard, its event would end the process.
