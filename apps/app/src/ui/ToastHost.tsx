@@ -37,6 +37,8 @@ export function ToastHost() {
   return (
     <Toast
       config={config}
+      // Left alone, the library keeps an unseen card of its own: a tab stop, and wider than a small phone.
+      type="toast"
       position="bottom"
       bottomOffset={bottom + FOOTER_CLEARANCE * textScale}
       swipeable={false}
