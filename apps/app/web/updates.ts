@@ -25,12 +25,18 @@ export function keepUpToDate(): void {
     advance();
   };
 
+  // Asked anew, since another tab may have let the new version take over.
+  const reload = whenHarmless(() => location.reload());
+
   function install(): void {
     const takeOver = registerSW({
       immediate: true,
-      onNeedRefresh: whenHarmless(() => takeOver()),
-      // Asked anew, since another tab may have let the new version take over.
-      onNeedReload: whenHarmless(() => location.reload()),
+      onNeedRefresh() {
+        // The plugin reports no takeover to the page that installed the first version.
+        navigator.serviceWorker.addEventListener('controllerchange', reload);
+        whenHarmless(() => takeOver())();
+      },
+      onNeedReload: reload,
       onRegisteredSW: (_, registration) =>
         document.addEventListener('visibilitychange', () => {
           if (!document.hidden) registration?.update().catch(() => undefined);
