@@ -28,6 +28,8 @@ type Handle = (name: RouteName, request: Request, device: string) => Promise<str
 /** Loses, repeats, delays and so reorders messages, and answers with a proxy's pages. */
 export function createNetwork(world: World, server: Server, handle: Handle) {
   const sockets = new Set<(code: number) => void>();
+  // In some runs the answer to marks comes long after everything else has moved on.
+  const marksAreSlow = world.chance(0.25);
   let faultShare = 0;
   let generation = 0;
   let inFlight = 0;
@@ -78,7 +80,9 @@ export function createNetwork(world: World, server: Server, handle: Handle) {
         if (fault()) carry(() => serve(link, request), world.between(100, 9000));
         carry(async () => {
           const answer = await serve(link, request);
-          if (!fault()) reply(answer);
+          if (marksAreSlow && faultShare > 0 && request.url.endsWith('/marks'))
+            carry(() => reply(answer), world.between(500, 5000));
+          else if (!fault()) reply(answer);
           else if (world.chance(0.7)) reply(world.pick(OUTAGES));
         });
       });

@@ -59,6 +59,8 @@ export async function startServer(world: World) {
   return {
     /** The version of the run's one group. */
     version: () => version,
+    storedWindow: () =>
+      db.selectFrom('groups').select(['windowStart', 'windowEnd']).executeTakeFirstOrThrow(),
     restart: () => void (node = boot()),
     heartbeat: () => recheckAll(node.context, node.hub),
 

@@ -97,5 +97,10 @@ export async function simulate(seed: number, trace?: (line: string) => void): Pr
 
   assert.deepEqual(model.owed(), [], `Taps were dropped silently: ${model.owed()}`);
   tabs.forEach(stage.checkScreen);
+  const window = { ...(await server.storedWindow()) };
+  for (const { unwatch, state, name } of tabs) {
+    const group = unwatch && state()?.snapshot?.group;
+    if (group) assert.partialDeepStrictEqual(group, window, `${name} shows an old window`);
+  }
   await checkDatabase(stage);
 }

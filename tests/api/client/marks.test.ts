@@ -102,10 +102,12 @@ test('a proxy that blocks one route ends nothing and sets off no storm', async (
 });
 
 test('Confirm says that it is offline without waiting for a request that hangs', async () => {
-  const { tab, group } = await scenes.member();
-  tab.network = () => new Promise(() => {});
+  const { tab: first, device, group } = await scenes.member();
+  first.client.stop();
+  const tab = await device.open(() => new Promise(() => {}));
+  await tab.watch(group);
   tab.tap(group);
-  await eventually(() => tab.requests.at(-1)).toContain('/marks');
+  await eventually(() => tab.requests.join()).toContain('/marks');
   tab.setConnected(false);
   await expect(tab.client.groups.confirm(group.id, spanFrom(group.windowStart, 3))).rejects.toThrow(
     Offline,
