@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { LIMITS, Refusal } from '@tripspan/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Context } from './context.ts';
@@ -30,8 +31,15 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     },
   });
 
+  const connections = new Set<Socket>();
+  app.server.on('connection', (socket) => {
+    connections.add(socket.once('close', () => connections.delete(socket)));
+  });
+
   // A connection that was busy when closing began would otherwise be kept alive, and hold it up.
   app.addHook('preClose', (done) => {
+    // Browsers open spare connections, which Node does not count as idle before their first request.
+    for (const socket of connections) if (socket.bytesRead === 0) socket.destroy();
     const sweep = setInterval(() => app.server.closeIdleConnections(), 50).unref();
     app.server.once('close', () => clearInterval(sweep));
     done();
