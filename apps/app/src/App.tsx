@@ -5,6 +5,8 @@ import { useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigation } from './navigation/Navigation';
+import { routeAt } from './navigation/paths';
+import { prefetchScreensAt } from './navigation/screens';
 import { links } from './platform/links';
 import { startApp } from './state/start-app';
 import { ClientContext } from './state/useClient';
@@ -39,9 +41,15 @@ function useStartedApp() {
   const [started, setStarted] = useState<{ client: Client; path: string | null }>();
   useEffect(() => {
     const starting = startApp();
-    void Promise.all([starting, links.initialPath()]).then(([{ client }, path]) =>
-      setStarted({ client, path }),
-    );
+    const opening = links.initialPath();
+    void opening.then((path) => prefetchScreensAt(path ?? '/'));
+    void Promise.all([starting, opening]).then(([{ client }, path]) => {
+      const route = routeAt(path ?? '/');
+      // Asked for now, a trip arrives while the screen is being drawn. The screen reports a failure.
+      if (route.name === 'Trip' && route.params)
+        client.groups.load(route.params.groupId).catch(() => {});
+      setStarted({ client, path });
+    });
     return () => void starting.then(({ stop }) => stop());
   }, []);
   return started;

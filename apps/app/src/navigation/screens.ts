@@ -1,4 +1,5 @@
 import { lazyPart } from '../state/lazy-part';
+import { routeAt, type AppRoute } from './paths';
 
 export const SignInScreen = lazyPart(
   async () => (await import('../features/sign-in/SignInScreen')).SignInScreen,
@@ -22,3 +23,18 @@ export const InviteScreen = lazyPart(
   async () => (await import('../features/join/InviteScreen')).InviteScreen,
 );
 export const GroupRoute = lazyPart(async () => (await import('./GroupRoute')).GroupRoute);
+
+const NEEDED_AT: Record<AppRoute['name'], { prefetch: () => void }[]> = {
+  Trips: [TripsScreen],
+  NewTrip: [TripFormScreen],
+  Trip: [GroupRoute],
+  EditTrip: [TripFormScreen],
+  Join: [InviteScreen, JoinScreen, GroupRoute],
+  Profile: [ProfileScreen],
+  AddSignIn: [SignInScreen],
+};
+
+/** Fetches the first screen's code while the device's stored data is still being read. */
+export function prefetchScreensAt(path: string): void {
+  for (const screen of NEEDED_AT[routeAt(path).name]) screen.prefetch();
+}
