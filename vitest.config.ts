@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 // Whatever starts a server or a child process needs room on a busy two-core machine.
@@ -12,6 +13,8 @@ const serverSuite = (database: 'sqlite' | 'postgres') => ({
 
 export default defineConfig({
   test: {
+    // Much of the time goes on waiting for databases and child processes.
+    maxWorkers: availableParallelism() + 1,
     projects: [
       { test: { ...patient, name: 'unit', include: ['{packages/*,apps/*}/src/**/*.test.ts'] } },
       { test: serverSuite('sqlite') },

@@ -26,6 +26,6 @@ export async function installPackages(): Promise<void> {
   // No dependency needs its install script, and this package's own would call back into here.
   // The last two flags undo what `npm pack --dry-run` and `npm install --global` pass down.
   await run(
-    'npm ci --include=dev --ignore-scripts --no-audit --no-fund --loglevel=error --no-dry-run --no-global',
+    'npm ci --include=dev --ignore-scripts --prefer-offline --no-audit --no-fund --loglevel=error --no-dry-run --no-global',
   );
 }
