@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { parseArgs } from 'node:util';
 import { build } from '../build.ts';
@@ -44,6 +45,9 @@ async function runInTurn(checks: Checks): Promise<void> {
     results.set(name, await succeeded(start(command)));
   }
 }
+
+// The suites start the server and the tools hundreds of times.
+process.env.NODE_COMPILE_CACHE = resolve('.cache/node');
 
 const { fast } = parseArgs({ options: { fast: { type: 'boolean' } } }).values;
 if (fast) {

@@ -55,7 +55,8 @@ export async function spawnServer(
   env: Env,
   [program, ...args] = [process.execPath, 'apps/server/src/main.ts'],
 ) {
-  const child = spawn(program!, args, { env: { PATH: process.env.PATH, ...env } });
+  const { PATH, NODE_COMPILE_CACHE } = process.env;
+  const child = spawn(program!, args, { env: { PATH, NODE_COMPILE_CACHE, ...env } });
   const exited = once(child, 'close').then(([code]) => code as number | null);
   let output = '';
   const url = await new Promise<string>((found, failed) => {
