@@ -91,7 +91,11 @@ export async function simulate(seed: number, trace?: (line: string) => void): Pr
       await server.handle('signOut', { bearer: each.device.token() }).catch(() => {});
       each.foreground();
     }
-    await world.pass(2000);
+    // A device whose last requests were lost finds out only once they have timed out.
+    for (const deadline = world.now() + CONVERGES_WITHIN_MS; tabs.some((each) => each.user());) {
+      assert(world.now() < deadline, 'A device did not notice that its sign-in had ended');
+      await world.pass(2000);
+    }
     await converge(stage, user, id);
   }
 

@@ -34,3 +34,7 @@ test.each(Object.keys(SAFEGUARDS))('it fails without the safeguard %s', async (n
   expect(output).toMatch(/^Seed \d+ failed: AssertionError/);
   expect(passed).toBe(false);
 });
+
+test('a refusal that outlives its sign-in tells of no dropped mark', async () => {
+  expect((await run('--from', '5885', '--seeds', '1')).output).toBe('1 of 1 seeds passed\n');
+});

@@ -155,10 +155,13 @@ export function createGroupSync(
           isRefusal(error, 'invalid') &&
           unsentEntries(record).find(({ seq }) => seq === error.problem.seq);
         if (!refused) throw error;
-        await replica.update((stored) =>
-          stored?.clientId === batch.clientId ? withoutEntry(stored, refused) : stored,
-        );
-        if (replica.record()?.clientId !== batch.clientId) continue;
+        // An answer that outlived its session or its record drops nothing, and is no news.
+        let dropped = false;
+        await replica.update((stored) => {
+          dropped = stored?.clientId === batch.clientId;
+          return stored && dropped ? withoutEntry(stored, refused) : stored;
+        });
+        if (!dropped) continue;
         emit({
           type: 'markRefused',
           groupId,
