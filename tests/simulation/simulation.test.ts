@@ -35,6 +35,9 @@ test.each(Object.keys(SAFEGUARDS))('it fails without the safeguard %s', async (n
   expect(passed).toBe(false);
 });
 
-test('a refusal that outlives its sign-in tells of no dropped mark', async () => {
-  expect((await run('--from', '5885', '--seeds', '1')).output).toBe('1 of 1 seeds passed\n');
+test.each([
+  ['a refusal that outlives its sign-in tells of no dropped mark', '5885'],
+  ['a membership that ends as its sign-in expires is still told', '45209'],
+])('%s', async (_, seed) => {
+  expect((await run('--from', seed, '--seeds', '1')).output).toBe('1 of 1 seeds passed\n');
 });

@@ -41,14 +41,15 @@ export function createReplica(
   const continues = (next: SyncRecord | undefined) =>
     next && (next.membershipId === record?.membershipId || record?.inherited);
 
-  async function takeUp(next: SyncRecord | undefined): Promise<void> {
+  /** An end is told if the session was running when storage showed it, even if it has stopped since. */
+  async function takeUp(next: SyncRecord | undefined, wasRunning = !stopped): Promise<void> {
     // A record that signing out has wiped is no ended membership.
     if (record && !next && (await isSignedOut())) return;
     const ended = continues(next) ? undefined : record;
     const lostCount = unsentCount();
     if (ended) unsaved = [];
     record = next;
-    if (ended && !stopped) onEnded(ended, lostCount);
+    if (ended && wasRunning) onEnded(ended, lostCount);
     show();
   }
 
@@ -58,8 +59,12 @@ export function createReplica(
     onStored?: () => void,
   ): Promise<void> {
     return inTurn(async () => {
+      let wasRunning = false;
       const next = await ports.storage
-        .update<SyncRecord>(key, (stored) => (stopped ? stored : change(stored)))
+        .update<SyncRecord>(key, (stored) => {
+          wasRunning = !stopped;
+          return wasRunning ? change(stored) : stored;
+        })
         .catch((error: unknown) => {
           if (!storageFailing) emit({ type: 'storageFailed' });
           storageFailing = true;
@@ -67,7 +72,7 @@ export function createReplica(
         });
       storageFailing = false;
       onStored?.();
-      await takeUp(next);
+      await takeUp(next, wasRunning);
     });
   }
 
