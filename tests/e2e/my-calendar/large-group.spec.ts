@@ -8,13 +8,15 @@ import { expect, marked, test } from './fixtures.ts';
 /** Notes each day of the calendar that React renders, through the hook that its developer tools use. */
 function watchRenders() {
   const DID_RENDER = 1;
-  function visit(fiber) {
+  // Everyone has days too, which mount in the background at a moment of their own.
+  function visit(fiber, inCalendar = false) {
     const before = fiber.alternate;
-    const { day, isTabStop } = fiber.memoizedProps ?? {};
-    if (day && isTabStop !== undefined && (!before || fiber.flags & DID_RENDER))
+    const { day, isTabStop, testID } = fiber.memoizedProps ?? {};
+    if (inCalendar && day && isTabStop !== undefined && (!before || fiber.flags & DID_RENDER))
       window.renderedDays.push(day);
     if (before?.child === fiber.child) return;
-    for (let child = fiber.child; child; child = child.sibling) visit(child);
+    for (let child = fiber.child; child; child = child.sibling)
+      visit(child, inCalendar || testID === 'months');
   }
   window.renderedDays = [];
   window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
