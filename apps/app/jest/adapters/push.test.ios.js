@@ -42,6 +42,18 @@ test('registering waits for APNs, whose later tokens are passed on too', async (
   expect(listener.mock.calls).toEqual([['second']]);
 });
 
+test('the same token again is no change, or the client would register without end', async () => {
+  emit('remoteNotificationsRegistered', { deviceToken: 'known' });
+  const listener = jest.fn();
+  channel.onTokenChange(listener);
+
+  const registered = channel.register();
+  emit('remoteNotificationsRegistered', { deviceToken: 'known' });
+
+  expect(await registered).toBe('known');
+  expect(listener).not.toHaveBeenCalled();
+});
+
 test('registering fails with the system’s reason', async () => {
   const registered = channel.register();
   emit('remoteNotificationRegistrationError', { message: 'no valid aps-environment' });

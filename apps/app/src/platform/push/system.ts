@@ -6,6 +6,7 @@ import { createSignal } from './signal';
 import type { NotificationSystem } from './types';
 
 const tokens = createSignal<string>();
+const tokenChanges = createSignal<string>();
 const failures = createSignal<{ message: string }>();
 const notices = createSignal<Notice>();
 const taps = createSignal<unknown>();
@@ -31,9 +32,19 @@ function register(): Promise<string> {
   }).finally(() => stops.forEach((stop) => stop()));
 }
 
+let knownToken: string | undefined;
+
+/** iOS answers each registration with the token, and the client answers a change by registering. */
+function onToken(token: string): void {
+  tokens.emit(token);
+  if (token === knownToken) return;
+  knownToken = token;
+  tokenChanges.emit(token);
+}
+
 export const system: NotificationSystem = {
   listen() {
-    PushNotificationIOS.addEventListener('register', tokens.emit);
+    PushNotificationIOS.addEventListener('register', onToken);
     PushNotificationIOS.addEventListener('registrationError', failures.emit);
     // The library's name for a tap on any notification, local or not.
     PushNotificationIOS.addEventListener('localNotification', (tap) => taps.emit(tap.getData()));
@@ -52,7 +63,12 @@ export const system: NotificationSystem = {
     PushNotificationIOS.addNotificationRequest({ id, title, body, userInfo });
   },
 
-  transport: () => ({ name: 'apns', register, onTokenChange: tokens.on, onMessage: notices.on }),
+  transport: () => ({
+    name: 'apns',
+    register,
+    onTokenChange: tokenChanges.on,
+    onMessage: notices.on,
+  }),
 
   initialTap: async () => (await PushNotificationIOS.getInitialNotification())?.getData(),
   onTap: taps.on,
