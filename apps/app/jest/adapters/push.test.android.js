@@ -1,5 +1,5 @@
 import { i18n } from '@lingui/core';
-import { state as firebase } from '@react-native-firebase/messaging';
+import { state as firebase, tap } from '@react-native-firebase/messaging';
 import notifications, { EventType, state as kit } from 'react-native-notify-kit';
 import { links } from '../../src/platform/links';
 import { pushChannelFor } from '../../src/platform/push/channel';
@@ -79,16 +79,17 @@ test('a local notice shows only with permission, and names in it stay text', asy
 test('a tap on a push or a local notice opens the trip, and a swipe does not', async () => {
   system.listen();
   const listener = jest.fn();
-  links.onPath(listener);
+  const stop = links.onPath(listener);
   const event = (type, groupId) => ({
     type,
     detail: { notification: { data: { ...data, groupId } } },
   });
 
-  firebase.listeners.opened({ data });
+  tap({ data });
   kit.listeners.foreground(event(EventType.PRESS, 'front'));
   await kit.listeners.background(event(EventType.PRESS, 'back'));
   kit.listeners.foreground(event(EventType.DISMISSED, 'swiped'));
+  stop();
 
   expect(listener.mock.calls.flat()).toEqual(['/trips/g_81', '/trips/front', '/trips/back']);
 });
@@ -100,4 +101,15 @@ test('either kind of tap opens the trip from a cold start', async () => {
   kit.launchedBy = null;
   firebase.launchedBy = { data };
   expect(await links.initialPath()).toBe('/trips/g_81');
+});
+
+test('a tap waits for screens that are not up yet, but one that was followed does not return', async () => {
+  system.listen();
+  tap({ data });
+  expect(await links.initialPath()).toBe('/trips/g_81');
+
+  const stop = links.onPath(() => {});
+  tap({ data });
+  stop();
+  expect(await links.initialPath()).toBeNull();
 });

@@ -12,7 +12,16 @@ export function getMessaging() {
   return {};
 }
 export const getToken = async () => 'fcm-token';
-export const getInitialNotification = async () => state.launchedBy;
+export async function getInitialNotification() {
+  const { launchedBy } = state;
+  state.launchedBy = null;
+  return launchedBy;
+}
+/** The library reports a tap while the app runs, and also keeps it as the initial notification. */
+export function tap(push) {
+  state.launchedBy = push;
+  state.listeners.opened(push);
+}
 export const onMessage = listenFor('message');
 export const onTokenRefresh = listenFor('token');
 export const onNotificationOpenedApp = listenFor('opened');

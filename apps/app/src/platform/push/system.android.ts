@@ -43,6 +43,12 @@ function reportTap({ type, detail }: Event): Promise<void> {
   return Promise.resolve();
 }
 
+async function initialTap(): Promise<unknown> {
+  const messaging = findMessaging();
+  const push = messaging && (await getInitialNotification(messaging));
+  return push ? push.data : (await notifications.getInitialNotification())?.notification.data;
+}
+
 export const system: NotificationSystem = {
   listen() {
     notifications.onForegroundEvent((event) => void reportTap(event));
@@ -88,10 +94,11 @@ export const system: NotificationSystem = {
     };
   },
 
-  async initialTap() {
-    const messaging = findMessaging();
-    const push = messaging && (await getInitialNotification(messaging));
-    return push ? push.data : (await notifications.getInitialNotification())?.notification.data;
-  },
-  onTap: taps.on,
+  initialTap,
+  onTap: (listener) =>
+    taps.on((data) => {
+      listener(data);
+      // The libraries keep a tap until it is asked for, and the next activity would open on it.
+      initialTap().catch(() => {});
+    }),
 };
