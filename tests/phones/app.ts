@@ -15,10 +15,15 @@ export const matches = (text: string, pattern: RegExp) =>
 
 export const settings = createRequire(import.meta.url)(inApp('phone-settings.js'));
 
+/** Vitest's NODE_ENV would make Babel compile for tests. */
+export const TOOL_ENV = { ...process.env, NODE_ENV: undefined };
+
+/** Several bundles may be built at once, on two cores and with nothing cached. */
+export const BUNDLING_TIMEOUT_MS = 400_000;
+
 export async function run(command: string, args: string[], cwd = inApp()) {
-  // Vitest's NODE_ENV would make Babel compile for tests.
-  const env = { ...process.env, NODE_ENV: undefined };
-  const { stdout } = await promisify(execFile)(command, args, { cwd, env, maxBuffer: 2 ** 26 });
+  const options = { cwd, env: TOOL_ENV, maxBuffer: 2 ** 26 };
+  const { stdout } = await promisify(execFile)(command, args, options);
   return stdout;
 }
 

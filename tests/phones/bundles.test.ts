@@ -2,10 +2,18 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, expect, test } from 'vitest';
-import { hermesTool, linkedLibraries, PLATFORMS, reactNative, read, run, settings } from './app.ts';
+import {
+  BUNDLING_TIMEOUT_MS,
+  hermesTool,
+  linkedLibraries,
+  PLATFORMS,
+  reactNative,
+  read,
+  run,
+  settings,
+} from './app.ts';
 
 const BYTECODE_MAGIC = 'c61fbc03c103191f';
-const TIMEOUT_MS = 400_000;
 
 const out = mkdtempSync(path.join(tmpdir(), 'tripspan-bundles-'));
 afterAll(() => rmSync(out, { recursive: true }));
@@ -44,5 +52,5 @@ test.each(PLATFORMS)(
     );
     expect(unused.map(({ name }) => name)).toEqual([]);
   },
-  TIMEOUT_MS,
+  BUNDLING_TIMEOUT_MS,
 );

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { hermesTool, reactNative, run } from './app.ts';
+import { BUNDLING_TIMEOUT_MS, hermesTool, reactNative, run } from './app.ts';
 import { scenarios } from './hermes/scenarios.ts';
 
 const out = mkdtempSync(path.join(tmpdir(), 'tripspan-hermes-'));
@@ -20,7 +20,7 @@ beforeAll(async () => {
     ...['--unstable-transform-profile', 'default', '--bundle-output', bundle],
   );
   onHermes = JSON.parse(await run(hermesTool('hermes-engine-cli', 'hermes'), ['-w', bundle]));
-});
+}, BUNDLING_TIMEOUT_MS);
 
 test.each(Object.keys(scenarios))('%s: Hermes gives what Node gives', async (name) => {
   expect(onHermes[name]).toEqual(await scenarios[name]());
