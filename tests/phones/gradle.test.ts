@@ -18,9 +18,9 @@ const { manifest } = xml('AndroidManifest.xml');
 test.each([
   ['android/settings.gradle', 5],
   ['android/build.gradle', 1],
-  ['android/app/build.gradle', 9],
+  ['android/app/build.gradle', 10],
 ])('every path in %s exists', (script, atLeast) => {
-  const paths = matches(read(script), /"(\.\.\/[^"]*|debug\.keystore)"/g);
+  const paths = matches(read(script), /"(\.\.\/[^"]*|debug\.keystore|[\w-]+\.pro)"/g);
 
   expect(paths.length).toBeGreaterThanOrEqual(atLeast);
   expect(missing(paths.map((file) => inApp(script, '..', file)))).toEqual([]);
