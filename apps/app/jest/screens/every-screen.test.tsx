@@ -1,7 +1,7 @@
 import { appleAuth } from '@invertase/react-native-apple-authentication';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { pick } from '@react-native-documents/picker';
-import { screen } from '@testing-library/react-native/pure';
+import { screen, within } from '@testing-library/react-native/pure';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import FileShare from 'react-native-share';
 import { apiAs, personOf } from '../../../../tests/harness/api.ts';
@@ -44,16 +44,19 @@ async function openTrip() {
   return trip;
 }
 
-/** Opens a sheet by the buttons that lead to it, and leaves by the system's Back. */
+/** Leaves each of these sheets by the system's Back, which leads to the next and then to none. */
+async function leave(...titles) {
+  for (const title of titles) {
+    await eventually(() => within(sheets().at(-1)).getAllByRole('heading', { name: title }));
+    await closeSheet();
+  }
+  await eventually(() => expect(sheets()).toHaveLength(0));
+}
+
+/** Opens a sheet by the buttons that lead to it, and leaves it. */
 async function visit(title, ...buttons) {
   for (const name of buttons) await press(name);
-  await find('heading', title);
-  for (let presses = 0; sheets().length > 0 && presses < 3; presses++) {
-    await closeSheet();
-    // Back may lead to the sheet before, which iOS shows a moment later.
-    await new Promise((resolve) => setTimeout(resolve, 100));
-  }
-  expect(sheets()).toHaveLength(0);
+  await leave(title);
 }
 
 const goBack = () =>
@@ -74,7 +77,8 @@ test('a trip’s tabs and sheets', async () => {
   await visit('Party size and note', 'Trip menu', 'Party size and note');
   await visit('Hand over the trip', 'Trip menu', 'Hand over');
   await visit(/^Delete/, 'Trip menu', 'Delete trip');
-  await visit('Replace code and link?', 'Trip menu', 'Invite friends', /^Replace code and link/);
+  for (const name of ['Trip menu', 'Invite friends', /^Replace code and link/]) await press(name);
+  await leave('Replace code and link?', 'Invite friends');
 
   await press('Best dates', 'tab');
   await visit('Nudge', 'Nudge');
