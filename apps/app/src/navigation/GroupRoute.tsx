@@ -77,7 +77,7 @@ const Tabs = memo(function Tabs({
       current={tab}
       onChange={setTab}
       renderTab={(key, width) => {
-        if (key === 'calendar') return <Calendar groupId={groupId} {...calendarActions} />;
+        if (key === 'calendar') return <Calendar {...{ groupId, width }} {...calendarActions} />;
         if (key === 'everyone') return <Everyone {...{ groupId, width }} onOpenSpan={open} />;
         return <BestDates {...{ groupId, width, onNudge, onEdit }} onOpenSpan={open} />;
       }}

@@ -1,6 +1,6 @@
 import { rankCandidates, type Candidate, type Day, type Snapshot } from '@tripspan/core';
-import { use, useDeferredValue, useState } from 'react';
-import { useClient, useClientState, useToday } from '../state/useClient';
+import { startTransition, use, useEffect, useState } from 'react';
+import { useClient, useToday } from '../state/useClient';
 import { TabInViewContext } from './tab-in-view';
 
 export interface Ranking {
@@ -21,18 +21,26 @@ function rankingOf(snapshot: Snapshot, today: Day): Ranking {
 }
 
 /**
- * One ranking per snapshot, shared by all who ask, and worked out after a tap has been painted. The
- * caller renders on every change to the group, so keep it small and pass the result to a `memo`.
- * In a hidden tab it holds still.
+ * One ranking per snapshot, shared by all who ask. It follows the group in transitions, so a tap is
+ * painted before it is ranked. In a hidden tab it holds still.
  */
 export function useRanking(groupId: string): Ranking | null {
   const { store } = useClient();
   const isInView = use(TabInViewContext);
-  const live = useClientState(({ groups }) => (isInView ? groups[groupId]?.snapshot : null));
-  const [seen, setSeen] = useState(() => store.getState().groups[groupId]?.snapshot);
-  if (live && live !== seen) setSeen(live);
+  const [snapshot, setSnapshot] = useState(() => store.getState().groups[groupId]?.snapshot);
 
-  const snapshot = useDeferredValue(seen);
+  useEffect(() => {
+    if (!isInView) return;
+    function follow() {
+      const newest = store.getState().groups[groupId]?.snapshot;
+      // The server's answer to a tap brings a new version, and nothing else.
+      if (newest && (newest.members !== snapshot?.members || newest.group !== snapshot.group))
+        startTransition(() => setSnapshot(newest));
+    }
+    follow();
+    return store.subscribe(follow);
+  }, [store, groupId, isInView, snapshot]);
+
   const today = useToday();
   return snapshot ? rankingOf(snapshot, today) : null;
 }

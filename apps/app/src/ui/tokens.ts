@@ -21,6 +21,8 @@ const light = {
   count: ['#EEF3EC', '#C3E0D6', '#86C2B4', '#2A7A70', '#0B4F4B'],
   onCount: ['#1F2733', '#1F2733', '#1F2733', '#FFFFFF', '#FFFFFF'],
   hover: 'rgba(31, 39, 51, 0.06)',
+  /** Fades a day's tile under a finger. */
+  pressed: 'rgba(250, 247, 240, 0.35)',
   scrim: 'rgba(20, 24, 31, 0.5)',
 };
 
@@ -47,6 +49,7 @@ const dark: Colors = {
   count: ['#1A2427', '#1F4441', '#2A6A62', '#5DB3A4', '#A9E5D8'],
   onCount: ['#ECE9E1', '#ECE9E1', '#ECE9E1', '#14181F', '#14181F'],
   hover: 'rgba(236, 233, 225, 0.08)',
+  pressed: 'rgba(20, 24, 31, 0.35)',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 

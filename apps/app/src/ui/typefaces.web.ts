@@ -9,11 +9,7 @@ function inRem(points: number, mostGrowth?: number): number {
 
 export const typefaces: Typefaces = {
   title: { fontFamily: 'Fraunces-SemiBold, Georgia, serif' },
-  body: {
-    fontFamily:
-      '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, system-ui, sans-serif',
-    fontVariant: ['tabular-nums'],
-  },
+  body: { fontFamily: 'var(--body-face)', fontVariant: ['tabular-nums'] },
   textSize: inRem,
   scaled: inRem,
 };

@@ -16,6 +16,7 @@ interface Props {
 }
 
 const CALENDAR_WIDTH = 440;
+const PANE_BORDER = 1;
 const ALL_TABS = ['calendar', 'best', 'everyone'] as const;
 const BESIDE_CALENDAR = ['best', 'everyone'] as const;
 
@@ -29,7 +30,7 @@ export function GroupTabs({ current, ...props }: Props) {
     <View style={styles.panes}>
       <View style={[styles.pane, styles.calendar]}>
         <PaneTitle tab="calendar" />
-        {props.renderTab('calendar', CALENDAR_WIDTH)}
+        {props.renderTab('calendar', CALENDAR_WIDTH - 2 * PANE_BORDER)}
       </View>
       <View style={[styles.pane, styles.fill]}>
         <Tabs
@@ -99,7 +100,7 @@ const useStyles = makeStyles((colors) => ({
   pane: {
     overflow: 'hidden',
     borderRadius: radius.sheet,
-    borderWidth: 1,
+    borderWidth: PANE_BORDER,
     borderColor: colors.line,
   },
   calendar: { width: CALENDAR_WIDTH },

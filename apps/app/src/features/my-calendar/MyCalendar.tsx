@@ -21,6 +21,7 @@ const QuickFill = lazyPart(async () => (await import('./quick-fill/QuickFill')).
 
 interface Props {
   groupId: string;
+  width: number;
   onOpenParty: () => void;
   /** A tap on the best dates in the footer. */
   onOpenBest: () => void;
@@ -35,7 +36,7 @@ export function MyCalendar(props: Props) {
   return window && <Pane {...props} window={window} />;
 }
 
-function Pane({ groupId, window, onOpenParty, onOpenBest }: Props & { window: Span }) {
+function Pane({ groupId, window, width, onOpenParty, onOpenBest }: Props & { window: Span }) {
   const { t } = useLingui();
   const today = useToday();
   const markable = useMemo(() => markableSpan(window, today), [window, today]);
@@ -57,7 +58,7 @@ function Pane({ groupId, window, onOpenParty, onOpenBest }: Props & { window: Sp
           )}
         </Inline>
         <WithRibbon groupId={groupId}>
-          <CalendarGrid {...{ groupId, window, markable, brush }} />
+          <CalendarGrid {...{ groupId, window, width, markable, brush }} />
         </WithRibbon>
         <CalendarFooter {...{ groupId, markable, brush, onOpenBest }} />
       </ScrollView>

@@ -11,11 +11,11 @@ import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TOUCH_TARGET } from '../../ui/tokens';
 import { useDateFormat } from '../dates/useDateFormat';
-import { MonthGrid } from './MonthGrid';
 import { monthOf, weeksOf } from './months';
 import { PickerDay } from './PickerDay';
 import { useTabStop } from './useTabStop';
 import { WeekdayHeader } from './WeekdayHeader';
+import { WeekRow } from './WeekRow';
 
 type Props = {
   /** The first and last day that can be picked; by default today, and ten years on. */
@@ -91,25 +91,27 @@ export function DatePicker(props: Props) {
         />
       </Inline>
       <WeekdayHeader weekStart={weekStart} />
-      <View {...keyProps} style={GRID_STYLE}>
-        <MonthGrid
-          label={title}
-          weeks={weeksOf(month, weekStart)}
-          rowHeight={ROW_HEIGHT}
-          renderDay={(day) => (
-            <PickerDay
-              key={day}
-              id={gridId + day}
-              day={day}
-              label={format.longDay(day)}
-              chosen={chosen}
-              isToday={day === today}
-              isTabStop={day === nearestDayIn(month, tabStop)}
-              disabled={!spanHas(allowed, day)}
-              onPress={() => pick(day)}
-            />
-          )}
-        />
+      <View {...keyProps} role="group" aria-label={title} style={GRID_STYLE}>
+        {weeksOf(month, weekStart).map((week, row) => (
+          <WeekRow
+            key={row}
+            week={week}
+            style={{ height: ROW_HEIGHT }}
+            renderDay={(day) => (
+              <PickerDay
+                key={day}
+                id={gridId + day}
+                day={day}
+                label={format.longDay(day)}
+                chosen={chosen}
+                isToday={day === today}
+                isTabStop={day === nearestDayIn(month, tabStop)}
+                disabled={!spanHas(allowed, day)}
+                onPress={() => pick(day)}
+              />
+            )}
+          />
+        ))}
       </View>
     </Stack>
   );

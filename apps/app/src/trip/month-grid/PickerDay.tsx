@@ -4,9 +4,9 @@ import { makeStyles } from '../../ui/theme';
 import { radius, TOUCH_TARGET } from '../../ui/tokens';
 import { useTextScale } from '../../ui/useTextScale';
 import { Touchable } from '../../ui/Touchable';
-import { gridStyles } from './MonthGrid';
 import { DayNumeral } from './DayNumeral';
 import { numeralSize } from './numeral-size';
+import { gridStyles } from './WeekRow';
 
 interface Props {
   id: string;

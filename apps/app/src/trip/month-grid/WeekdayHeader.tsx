@@ -2,8 +2,8 @@ import type { Weekday } from '@tripspan/core';
 import { View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { useDateFormat } from '../dates/useDateFormat';
-import { gridStyles } from './MonthGrid';
 import { weekdaysFrom } from './months';
+import { gridStyles } from './WeekRow';
 
 /** Hidden from screen readers, since every day says its own weekday. */
 export function WeekdayHeader({ weekStart }: { weekStart: Weekday }) {

@@ -1,3 +1,7 @@
+:root {
+  --body-face: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, system-ui, sans-serif;
+}
+
 @font-face {
   font-family: Fraunces-SemiBold;
   font-display: swap;

@@ -1,20 +1,11 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react';
-import { daysBetween, spanHas, statusAt, type Day } from '@tripspan/core';
 import { memo } from 'react';
-import type { GestureResponderEvent } from 'react-native';
-import { useStore } from 'zustand';
 import { haptics } from '../../../platform/haptics';
-import { useClientState } from '../../../state/useClient';
-import { gridStyles } from '../../../trip/month-grid/MonthGrid';
-import { DayNumeral } from '../../../trip/month-grid/DayNumeral';
-import { makeStyles } from '../../../ui/theme';
-import { radius } from '../../../ui/tokens';
-import { Touchable } from '../../../ui/Touchable';
-import { ownMember } from '../own-marks';
-import { isUnderStroke, previewOf } from '../painting/brush';
+import { useColors } from '../../../ui/theme';
 import { useCalendar } from './calendar-context';
-import { DayTile, RIBBON_LANE } from './DayTile';
+import { DayButton } from './DayButton';
+import type { DayLook } from './useDayLooks';
 
 const SPOKEN = {
   free: msg`free`,
@@ -25,75 +16,34 @@ const SPOKEN = {
   new: msg`newly added`,
 };
 
-interface Props {
-  day: Day;
-  holiday: string | undefined;
-  isNew: boolean;
-  isTabStop: boolean;
-}
+const NUMERAL_COLORS = { free: 'text', maybe: 'maybeNumeral', unavailable: 'page' } as const;
 
-/** Subscribes to its own status, so that a tap renders no other day. */
-export const CalendarDay = memo(function CalendarDay({ day, holiday, isNew, isTabStop }: Props) {
+/** What a day says and does. Its props are plain values, so a tap renders no other day. */
+export const CalendarDay = memo(function CalendarDay(props: DayLook & { isTabStop: boolean }) {
+  const { day, place, status, holiday, isNew, isTabStop } = props;
   const { i18n } = useLingui();
-  const styles = useStyles();
-  const { groupId, gridId, window, markable, metrics, format, brush } = useCalendar();
-  const inWindow = spanHas(window, day);
-  const isMarkable = markable !== null && spanHas(markable, day);
-  const isPast = inWindow && !isMarkable;
-
-  const offset = daysBetween(window.start, day);
-  const saved = useClientState((state) => statusAt(ownMember(state, groupId)?.days ?? '', offset));
-  const preview = useStore(brush.store, (state) => (isMarkable ? previewOf(state, day) : null));
-  const underStroke = useStore(brush.store, (state) => isUnderStroke(state, day));
-  const status = preview ?? saved;
-  const looksNew = isNew && isMarkable;
-
+  const colors = useColors();
+  const { gridId, metrics, format, brush } = useCalendar();
   const label = [
     format.longDay(day),
-    i18n._(SPOKEN[inWindow ? status : 'outside']),
+    i18n._(SPOKEN[place === 'outside' ? place : status]),
     holiday,
-    isPast && i18n._(SPOKEN.past),
-    looksNew && i18n._(SPOKEN.new),
+    place === 'past' && i18n._(SPOKEN.past),
+    isNew && i18n._(SPOKEN.new),
   ];
-
-  function tap({ nativeEvent }: GestureResponderEvent) {
-    brush.tap(day, 'shiftKey' in nativeEvent && nativeEvent.shiftKey === true);
-    haptics.tick();
-  }
-
   return (
-    <Touchable
+    <DayButton
       id={gridId + day}
-      aria-label={label.filter(Boolean).join(', ')}
+      day={day}
+      label={label.filter(Boolean).join(', ')}
+      color={colors[place === 'markable' ? NUMERAL_COLORS[status] : 'secondary']}
+      numeralSize={metrics.numeralSize}
+      disabled={place !== 'markable'}
       tabIndex={isTabStop ? 0 : -1}
-      disabled={!isMarkable}
-      onPress={tap}
-      style={[gridStyles.cell, styles.day]}
-      hoverStyle={styles.hover}
-    >
-      {inWindow && (
-        <DayTile
-          status={status}
-          metrics={metrics}
-          outline={underStroke ? 'stroke' : looksNew && status === 'free' ? 'new' : null}
-          isPast={isPast}
-          isHoliday={holiday !== undefined}
-        />
-      )}
-      <DayNumeral
-        day={day}
-        size={metrics.numeralSize}
-        style={styles[isMarkable ? status : 'disabled']}
-      />
-    </Touchable>
+      onPress={(extending) => {
+        brush.tap(day, extending);
+        haptics.tick();
+      }}
+    />
   );
 });
-
-const useStyles = makeStyles((colors) => ({
-  day: { marginBottom: RIBBON_LANE, borderRadius: radius.tile + 2 },
-  hover: { backgroundColor: colors.line },
-  free: { color: colors.text },
-  maybe: { color: colors.maybeNumeral },
-  unavailable: { color: colors.page },
-  disabled: { color: colors.secondary },
-}));

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ComponentProps } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { usePreferences } from '../../../state/usePreferences';
 import { WeekdayHeader } from '../../../trip/month-grid/WeekdayHeader';
 import { makeStyles } from '../../../ui/theme';
@@ -9,28 +9,31 @@ import { useTextScale } from '../../../ui/useTextScale';
 import { metricsFor } from './layout';
 import { MonthList } from './MonthList';
 
-type Props = Omit<ComponentProps<typeof MonthList>, 'metrics' | 'height'>;
+interface Props extends Omit<ComponentProps<typeof MonthList>, 'metrics' | 'height'> {
+  width: number;
+}
 
-/** Measures its room, from which the months work out all their sizes. */
-export function CalendarGrid(props: Props) {
+/** Stands in for the measured height, so that the first frame has its days. */
+const USUAL_SHARE_OF_SCREEN = 0.65;
+
+/** Gives the months their room, from which they work out all their sizes. */
+export function CalendarGrid({ width, ...props }: Props) {
   const { weekStart } = usePreferences();
   const styles = useStyles();
   const textScale = useTextScale();
-  const [room, setRoom] = useState({ width: 0, height: 0 });
-  const metrics = useMemo(() => metricsFor(room.width, textScale), [room.width, textScale]);
-
-  // A screen that is covered by another measures zero, which must not empty the calendar.
-  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (layout.width > 0) setRoom(layout);
-  }
+  const [height, setHeight] = useState(useWindowDimensions().height * USUAL_SHARE_OF_SCREEN);
+  const metrics = useMemo(() => metricsFor(width, textScale), [width, textScale]);
 
   return (
     <>
       <View style={[styles.header, { paddingHorizontal: metrics.margin }]}>
         <WeekdayHeader weekStart={weekStart} />
       </View>
-      <View onLayout={onLayout} style={styles.room}>
-        {room.width > 0 && <MonthList {...props} metrics={metrics} height={room.height} />}
+      <View
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={styles.room}
+      >
+        <MonthList {...props} {...{ metrics, height }} />
       </View>
     </>
   );

@@ -1,13 +1,12 @@
-import { spanHas, type Day, type Span } from '@tripspan/core';
+import type { Day } from '@tripspan/core';
 import { memo } from 'react';
 import { Platform, View } from 'react-native';
-import { MonthGrid } from '../../../trip/month-grid/MonthGrid';
 import { Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { makeStyles } from '../../../ui/theme';
 import { radius, space } from '../../../ui/tokens';
 import { useCalendar } from './calendar-context';
-import { CalendarDay } from './CalendarDay';
+import { CalendarWeek } from './CalendarWeek';
 import { TILE_INSET } from './DayTile';
 import type { MonthLayout } from './layout';
 import { MonthRibbon } from './MonthRibbon';
@@ -21,11 +20,9 @@ interface Props {
   isMounted: boolean;
   /** Null when the tab stop is in another month. */
   tabStop: Day | null;
-  /** The narrower window for which the user answered, while that answer is out of date. */
-  answeredFor: Span | null;
 }
 
-export const Month = memo(function Month({ month, isMounted, tabStop, answeredFor }: Props) {
+export const Month = memo(function Month({ month, isMounted, tabStop }: Props) {
   const styles = useStyles();
   const { window, metrics, format } = useCalendar();
   const { span, weeks, holidays, height } = month;
@@ -39,21 +36,14 @@ export const Month = memo(function Month({ month, isMounted, tabStop, answeredFo
       </View>
       {isMounted && (
         <>
-          <View>
-            <MonthGrid
-              label={format.monthAndYear(span.start)}
-              weeks={weeks}
-              rowHeight={metrics.rowHeight}
-              renderDay={(day) => (
-                <CalendarDay
-                  key={day}
-                  day={day}
-                  holiday={holidays.find(({ date }) => date === day)?.name}
-                  isNew={answeredFor !== null && !spanHas(answeredFor, day)}
-                  isTabStop={day === tabStop}
-                />
-              )}
-            />
+          <View role="group" aria-label={format.monthAndYear(span.start)}>
+            {weeks.map((week, row) => (
+              <CalendarWeek
+                key={row}
+                {...{ week, holidays }}
+                tabStop={week.includes(tabStop) ? tabStop : null}
+              />
+            ))}
             <MonthRibbon weeks={weeks} />
           </View>
           {holidays.map(({ date, name }) => (

@@ -15,7 +15,7 @@ import { layOut, monthIndexAt } from './layout';
 import { Month } from './Month';
 import { useMountedMonths } from './useMountedMonths';
 
-interface Props extends Omit<Calendar, 'gridId' | 'format'> {
+interface Props extends Omit<Calendar, 'gridId' | 'answeredFor' | 'format'> {
   height: number;
 }
 
@@ -56,8 +56,8 @@ export function MonthList({ groupId, window, markable, metrics, brush, height }:
   });
 
   const calendar = useMemo(
-    () => ({ groupId, gridId, window, markable, metrics, format, brush }),
-    [groupId, gridId, window, markable, metrics, format, brush],
+    () => ({ groupId, gridId, window, markable, answeredFor, metrics, format, brush }),
+    [groupId, gridId, window, markable, answeredFor, metrics, format, brush],
   );
 
   return (
@@ -84,7 +84,6 @@ export function MonthList({ groupId, window, markable, metrics, brush, height }:
                 month={month}
                 isMounted={isMounted(index)}
                 tabStop={markable && spanHas(month.span, tabStop) ? tabStop : null}
-                answeredFor={answeredFor}
               />
             ))}
           </View>

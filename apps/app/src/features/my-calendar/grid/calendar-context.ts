@@ -10,6 +10,8 @@ export interface Calendar {
   gridId: string;
   window: Span;
   markable: Span | null;
+  /** The narrower window for which the user answered, while that answer is out of date. */
+  answeredFor: Span | null;
   metrics: Metrics;
   format: DateFormat;
   brush: Brush;
