@@ -85,12 +85,17 @@ test.each([
   ['cut_short', /cut short/, CLEAN.slice(0, 150)],
   ['endless_rule', /too often.*Ping/, repeating('SECONDLY')],
   ['endless_rule', /too often.*Ping/, repeating('MINUTELY;BYMONTH=12')],
-  ['impossible_rule', /does not exist.*Ping/, repeating('DAILY;BYMONTH=2;BYMONTHDAY=30')],
+  ['endless_rule', /too often.*Ping/, repeating('SECONDLY;BYMONTH=2;BYMONTHDAY=30')],
   ['too_many_events', /too many/, repeating('DAILY;BYDAY=MO;COUNT=2000', 130)],
 ])('a file is refused as %s', (reason, message, text) => {
   expect(() => readCalendar(text, VIEW)).toThrow(
     expect.objectContaining({ reason, message: expect.stringMatching(message) }),
   );
+});
+
+test('an address book of birthdays that Apple starts in 1604 is not too much', () => {
+  const birthdays = Array(1000).fill(['DTSTART;VALUE=DATE:16040412', 'RRULE:FREQ=YEARLY']);
+  expect(readCalendar(calendarText(birthdays), VIEW)).toHaveLength(1000);
 });
 
 test('reading in steps reports progress that only rises', () => {

@@ -1,7 +1,8 @@
 import { MS_PER_DAY } from '../days.ts';
 import type { CalendarEvent, Timing } from './events.ts';
 import { UTC, type IntlZone } from './intl-zone.ts';
-import { repeats, type Budget, type Rule } from './rules.ts';
+import { repeats, type Budget } from './repeats.ts';
+import type { Rule } from './rules.ts';
 import {
   dayNamedBy,
   dayNumberOf,

@@ -60,6 +60,10 @@ export function dayNumberOf(wallMs: number): DayNumber {
   return Math.floor(wallMs / MS_PER_DAY);
 }
 
+export function timeOfDayMs(wallMs: number): number {
+  return wallMs - dayNumberOf(wallMs) * MS_PER_DAY;
+}
+
 /**
  * The day that a stamp stands for in an all-day series. Outlook writes the organiser's midnight in UTC,
  * and others the last second before one, so a UTC time means the midnight that is nearest to it.
