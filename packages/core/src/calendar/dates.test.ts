@@ -28,6 +28,8 @@ describe('one event', () => {
     ['a day across a clock change', 'DTSTART:20270328T000000|DURATION:P1D', '03-28'],
     ['24 hours across a clock change', 'DTSTART:20270328T000000|DURATION:PT24H', '03-28..03-29'],
     ['a start long before', 'DTSTART:20250601|DTEND:20270303', '06-01..03-02'],
+    ['an end that stands for never', 'DTSTART:20270305|DTEND:99991231', '03-05..12-30'],
+    ['an offset as its zone', 'DTSTART;TZID=GMT+05:30:20270305T042900', '03-04'],
     ['an end just before', 'DTSTART:20270220|DTEND:20270301', ''],
     ['Exchange’s name for UTC', 'DTSTART;TZID="tzone://Microsoft/Utc":20270305T233000', '03-06'],
     [
@@ -46,6 +48,11 @@ describe('one event', () => {
       '03-05',
     ],
   ])('with %s', (_, event, expected) => expect(daysOf(event)).toBe(expected));
+
+  test('that ends at a midnight which the clocks skip stays on its day', () => {
+    const event = 'DTSTART:20270313T200000|DTEND:20270314T000000';
+    expect(daysOf(event, { timeZone: 'America/Havana' })).toBe('03-13');
+  });
 
   test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
     'dates and floating times stay put in %s',
@@ -67,21 +74,51 @@ describe('zones', () => {
     'US/Pacific',
     'Pacific Standard Time',
     '"Pacific Standard Time"',
+    'Pacific Daylight Time',
+    'Pacific Time (US & Canada)',
     '/mozilla.org/20070129_1/America/Los_Angeles',
     '"(UTC-08:00) Pacific Time (US & Canada)"',
     '(GMT-08:00) Tijuana, Baja California',
   ])('%s needs no definition', (tzid) => expect(daysOf(weekly(tzid))).toBe(expected));
 
-  test('a zone that only the file defines follows its clock changes', () => {
-    const part = (name, from, to, rule) =>
-      `BEGIN:${name}|DTSTART:16010101T020000|TZOFFSETFROM:${from}|TZOFFSETTO:${to}|RRULE:FREQ=YEARLY;${rule}|END:${name}`;
-    const zone = [
-      'BEGIN:VTIMEZONE|TZID:Our office\\, west',
-      part('STANDARD', '-0700', '-0800', 'BYDAY=1SU;BYMONTH=11'),
-      part('DAYLIGHT', '-0800', '-0700', 'BYDAY=2SU;BYMONTH=3'),
-      'END:VTIMEZONE',
-    ].flatMap((lines) => lines.split('|'));
-    expect(daysOf(weekly('"Our office, west"'), {}, zone)).toBe(expected);
+  const definition = (tzid, ...parts) =>
+    [`BEGIN:VTIMEZONE|TZID:${tzid}`, ...parts, 'END:VTIMEZONE'].flatMap((lines) =>
+      lines.split('|'),
+    );
+  const part = (name, from, to, start) =>
+    `BEGIN:${name}|TZOFFSETFROM:${from}|TZOFFSETTO:${to}|DTSTART:${start}|END:${name}`;
+
+  test.each([
+    ['a comma in its name', 'Our office\\, west', '"Our office, west"', ''],
+    ['an empty name', '', '""', ''],
+    ['the hour in its rules', 'Pacific', 'Pacific', ';BYHOUR=2;BYMINUTE=0'],
+  ])(
+    'a zone that only the file defines, with %s, follows its clock changes',
+    (_, name, tzid, more) => {
+      const yearly = `16010101T020000|RRULE:FREQ=YEARLY${more}`;
+      const zone = definition(
+        name,
+        part('STANDARD', '-0700', '-0800', `${yearly};BYDAY=1SU;BYMONTH=11`),
+        part('DAYLIGHT', '-0800', '-0700', `${yearly};BYDAY=2SU;BYMONTH=3`),
+      );
+      expect(daysOf(weekly(tzid), {}, zone)).toBe(expected);
+    },
+  );
+
+  test('a time before a definition’s first change has the offset that it changes from', () => {
+    const zone = definition('West', part('DAYLIGHT', '-0800', '-0700', '20270314T020000'));
+    expect(daysOf(weekly('West'), {}, zone)).toBe(expected);
+  });
+
+  test('joined calendars each keep their own zone of one name', () => {
+    const text = ['-0800', '+0100'].map((offset) =>
+      calendarText(
+        [['DTSTART;TZID=Custom:20270310T200000']],
+        definition('Custom', part('STANDARD', offset, offset, '16010101T000000')),
+      ),
+    );
+    const days = readCalendar(text.join(''), VIEW).map(({ firstDay }) => firstDay);
+    expect(days).toEqual(['2027-03-10', '2027-03-11']);
   });
 });
 
@@ -94,6 +131,7 @@ describe('a series', () => {
     ['until an instant', '20270301T003000', 'DAILY;UNTIL=20270301T233000Z', '03-01 03-02'],
     ['until Outlook’s midnight', '20270301', 'DAILY;UNTIL=20270301T230000Z', '03-01 03-02'],
     ['until a last second', '20270301', 'DAILY;UNTIL=20270302T235959Z', '03-01 03-02'],
+    ['until the year 9999', '20270301', 'MONTHLY;UNTIL=99991231T235959Z', '03-01 04-01'],
     ['written loosely', '20270301', 'daily;count=2;', '03-01 03-02'],
     ['on the 31st', '20260131', 'MONTHLY', '03-31'],
     ['on the last Friday', '20260130', 'MONTHLY;BYDAY=-1FR', '03-26 04-30'],
@@ -197,6 +235,21 @@ describe('a series', () => {
       'RECURRENCE-ID;RANGE=THISANDFUTURE:20270102|DTSTART:20270310',
       '03-10 03-11',
     ],
+    [
+      nightly.replace('0301', '0327'),
+      'RECURRENCE-ID;RANGE=THISANDFUTURE:20270326T233000Z|DTSTART;TZID=Europe/Berlin:20270410T003000',
+      '04-10 04-11 04-12',
+    ],
+    [
+      nightly,
+      'RECURRENCE-ID;RANGE=THISANDFUTURE:20270302|DTSTART:20270310T234500',
+      '03-01 03-10 03-11',
+    ],
+    [
+      daily,
+      'RECURRENCE-ID;RANGE=THISANDFUTURE:20270301T230000Z|DTSTART:20270310|DTEND:20270311',
+      '03-01 03-10 03-11',
+    ],
   ])('%s changed by %s', (series, change, expected) => {
     expect(daysOf([series, `UID:a|${change}`])).toBe(expected);
     expect(daysOf([`UID:a|${change}`, series])).toBe(expected);
@@ -206,6 +259,30 @@ describe('a series', () => {
     expect(daysOf([daily, 'UID:b|RECURRENCE-ID:20270302|DTSTART:20270310'])).toBe(
       '03-01 03-02 03-03 03-10',
     );
+  });
+
+  test('that is missing leaves only the last revision of an instance', () => {
+    const revision = (sequence, day) =>
+      `UID:a|RECURRENCE-ID:20270302|SEQUENCE:${sequence}|DTSTART:${day}`;
+    expect(daysOf([revision(2, '20270310'), revision(1, '20270305')])).toBe('03-10');
+  });
+
+  test('that starts at midnight loses only that instance to an EXDATE', () => {
+    const series = 'DTSTART:20270301T000000|RRULE:FREQ=HOURLY;INTERVAL=12;COUNT=4';
+    expect(daysOf(`${series}|EXDATE:20270302T000000`)).toBe('03-01 03-01 03-02');
+  });
+
+  test('lends its title to a moved instance that has none', () => {
+    const text = calendarText([
+      [...daily.split('|'), 'SUMMARY:Course'],
+      ['UID:a', 'RECURRENCE-ID:20270302', 'DTSTART:20270310'],
+      ['UID:a', 'RECURRENCE-ID:20270303', 'DTSTART:20270311', 'SUMMARY:Exam'],
+    ]);
+    expect(readCalendar(text, VIEW).map(({ title }) => title)).toEqual([
+      'Course',
+      'Course',
+      'Exam',
+    ]);
   });
 
   test('is replaced by its later revision', () => {

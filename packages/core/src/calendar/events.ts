@@ -9,6 +9,7 @@ import {
   NO_LENGTH,
   parseLength,
   parseStamp,
+  timeOfDayMs,
   totalMs,
   type Length,
   type Stamp,
@@ -37,7 +38,7 @@ export interface Clocks {
 /** Throws if a date, length or rule cannot be understood. */
 export function parseEvent(raw: RawEvent, clocks: Clocks): CalendarEvent {
   const zoneOf = ({ params, value }: Property, floating: Zone) =>
-    params.tzid && /T/i.test(value) ? clocks.zoneNamed(params.tzid) : floating;
+    params.tzid !== undefined && /T/i.test(value) ? clocks.zoneNamed(params.tzid) : floating;
   const stampOf = (property: Property | undefined, floating: Zone) =>
     property && parseStamp(property.value, zoneOf(property, floating));
   const listOf = (name: string, floating: Zone) =>
@@ -103,6 +104,6 @@ function parseAdded(value: string, zone: Zone, usual: Timing, viewer: IntlZone):
   }
   if (usual.start.isDate) return { ...usual, start: asDate(start, viewer) };
   if (!start.isDate) return { ...usual, start };
-  const wallMs = start.wallMs + (usual.start.wallMs % MS_PER_DAY);
+  const wallMs = start.wallMs + timeOfDayMs(usual.start.wallMs);
   return { ...usual, start: { ...usual.start, wallMs } };
 }

@@ -98,8 +98,12 @@ test('an address book of birthdays that Apple starts in 1604 is not too much', (
   expect(readCalendar(calendarText(birthdays), VIEW)).toHaveLength(1000);
 });
 
-test('reading in steps reports progress that only rises', () => {
-  const events = Array.from({ length: 1000 }, (_, index) => [`UID:${index}`, 'DTSTART:20270305']);
+test.each([
+  ['single events', ['DTSTART:20270305']],
+  ['events of long ago', ['DTSTART:20170305', 'DTEND:20170306']],
+  ['instances without their series', ['RECURRENCE-ID:20270305']],
+])('reading %s in steps reports progress that only rises', (_, lines) => {
+  const events = Array.from({ length: 1000 }, (_, index) => [`UID:${index}`, ...lines]);
   const progress = [...readCalendarInSteps(calendarText(events), VIEW)];
   expect(progress.length).toBeGreaterThan(100);
   expect(progress).toEqual(progress.toSorted((a, b) => a - b));

@@ -9,8 +9,8 @@ export interface Property {
 // With no types declared, ical.js leaves each value as it was written instead of refusing a sloppy one.
 const UNTYPED = { name: 'untyped', value: {}, param: {}, property: {}, propertyGroups: false };
 
-/** Outlook leaves a zone such as `(UTC+01:00) Amsterdam` unquoted, although it holds a colon. */
-const UNQUOTED_ZONE = /;TZID=(\([^:"]*:\d\d\)[^:"]*):/i;
+/** Exporters leave a zone such as `(UTC+01:00) Amsterdam` or `GMT+05:30` unquoted, although it holds a colon. */
+const UNQUOTED_ZONE = /;TZID=(\([^:"]*:\d\d\)[^:"]*|(?:UTC|GMT)[+-]\d\d?:\d\d):/i;
 
 function parseProperty(line: string): Property {
   const mended = line.replace(UNQUOTED_ZONE, ';TZID="$1":');

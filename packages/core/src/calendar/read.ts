@@ -4,7 +4,7 @@ import { parseEvent, type CalendarEvent } from './events.ts';
 import { intlZone, type IntlZone } from './intl-zone.ts';
 import { rawValueOf, titleOf } from './properties.ts';
 import { scanCalendar, type RawEvent } from './scan.ts';
-import { instancesOf, isNear, type Instance, type Scope } from './series.ts';
+import { instancesOf, isNear, loneInstances, type Instance, type Scope } from './series.ts';
 import { dayNumberOf, instantOf, totalMs } from './stamps.ts';
 import type { CalendarReading, CalendarView, EventProblem, Occurrence } from './types.ts';
 import { groupByUid } from './uids.ts';
@@ -28,7 +28,7 @@ export function* readCalendarInSteps(
   for (; !scanned.done; scanned = scan.next()) yield scanned.value * SCAN_SHARE;
 
   const viewer = intlZone(view.timeZone);
-  const findZone = createZoneFinder(scanned.value.zones);
+  const findZone = createZoneFinder();
   const scope: Scope = {
     viewer,
     fromMs: toDayNumber(view.start) * MS_PER_DAY - ZONE_MARGIN_MS,
@@ -54,7 +54,7 @@ export function* readCalendarInSteps(
   function parse(raw: RawEvent): CalendarEvent[] {
     let knowsZones = true;
     const zoneNamed = (tzid: string) => {
-      const zone = findZone(tzid);
+      const zone = findZone(tzid, raw.zones);
       knowsZones &&= zone !== null;
       return zone ?? viewer;
     };
@@ -82,17 +82,20 @@ export function* readCalendarInSteps(
     isBefore(rawValueOf(raw, 'DTEND')) &&
     isBefore(rawValueOf(raw, 'DTSTART'));
 
-  const groups = groupByUid(scanned.value.events);
+  const groups = groupByUid(scanned.value);
   for (const [index, group] of groups.entries()) {
-    if (group.changes.length === 0 && group.series.every(isPlainlyOver)) continue;
-    const changes = group.changes.flatMap((raw) => attempt(raw, () => parse(raw)));
-    // Someone invited to a single instance gets the change without its series.
-    if (group.series.length === 0) {
-      add(changes.filter((one) => isNear(one, scope)).map((one) => ({ ...one, yearly: false })));
+    const share = SCAN_SHARE + ((1 - SCAN_SHARE) * index) / groups.length;
+    const changes: CalendarEvent[] = [];
+    for (const raw of group.changes) {
+      changes.push(...attempt(raw, () => parse(raw)));
+      yield share;
     }
+    if (group.series.length === 0) add(loneInstances(changes, scope));
     for (const raw of group.series) {
-      add(attempt(raw, () => parse(raw).flatMap((series) => instancesOf(series, changes, scope))));
-      yield SCAN_SHARE + ((1 - SCAN_SHARE) * index) / groups.length;
+      if (changes.length > 0 || !isPlainlyOver(raw)) {
+        add(attempt(raw, () => parse(raw).flatMap((one) => instancesOf(one, changes, scope))));
+      }
+      yield share;
     }
   }
   occurrences.sort((a, b) => Number(a.firstDay > b.firstDay) - Number(a.firstDay < b.firstDay));
@@ -103,16 +106,16 @@ const LAST_DAY = toDayNumber('9999-12-31');
 
 function occurrenceOf({ start, length, details, yearly }: Instance, viewer: IntlZone): Occurrence {
   const endMs = start.wallMs + length.wallMs;
-  const [fromMs, untilMs] = start.isDate
-    ? [start.wallMs, endMs + length.elapsedMs]
+  // An end is exclusive, so one at midnight does not touch that day.
+  const [firstMs, lastMs] = start.isDate
+    ? [start.wallMs, endMs + length.elapsedMs - 1]
     : [
         viewer.toWall(instantOf(start)),
-        viewer.toWall(start.zone.toInstant(endMs) + length.elapsedMs),
+        viewer.toWall(start.zone.toInstant(endMs) + length.elapsedMs - 1),
       ];
   return {
-    firstDay: toDay(dayNumberOf(fromMs)),
-    // An end is exclusive, so one at midnight does not touch that day.
-    lastDay: toDay(Math.min(dayNumberOf(Math.max(fromMs, untilMs - 1)), LAST_DAY)),
+    firstDay: toDay(dayNumberOf(firstMs)),
+    lastDay: toDay(Math.min(dayNumberOf(Math.max(firstMs, lastMs)), LAST_DAY)),
     allDay: start.isDate,
     ...details,
     lengthMs: totalMs(length),

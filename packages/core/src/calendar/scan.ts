@@ -1,16 +1,14 @@
 import { LIMITS } from '../limits.ts';
 import { CalendarError } from './calendar-error.ts';
 
+/** The lines of each VTIMEZONE of one VCALENDAR. */
+export type RawZones = string[][];
+
 /** An event's unfolded lines, by property name in upper case, without those of its alarms. */
 export interface RawEvent {
   line: number;
   lines: Map<string, string[]>;
-}
-
-export interface RawCalendar {
-  events: RawEvent[];
-  /** The lines of each VTIMEZONE. */
-  zones: string[][];
+  zones: RawZones;
 }
 
 const PROPERTIES =
@@ -22,7 +20,7 @@ const LINES_PER_STEP = 2000;
  * Cuts a file into events and zones, yielding the share done. ical.js would parse all of it in one go and
  * give up at the first bad line, so it gets single lines, and only those that matter.
  */
-export function* scanCalendar(text: string): Generator<number, RawCalendar> {
+export function* scanCalendar(text: string): Generator<number, RawEvent[]> {
   if (text.length > LIMITS.calendarFileBytes) throw new CalendarError('too_large');
   if (text.startsWith('PK\u0003\u0004')) throw new CalendarError('zip');
   if (!/^\uFEFF*[ \t]*BEGIN:VCALENDAR/im.test(text)) throw new CalendarError('not_calendar');
@@ -47,7 +45,8 @@ export function* scanCalendar(text: string): Generator<number, RawCalendar> {
 }
 
 function createCollector() {
-  const calendar: RawCalendar = { events: [], zones: [] };
+  const events: RawEvent[] = [];
+  let zones: RawZones = [];
   let event: RawEvent | null = null;
   let zone: string[] | null = null;
   /** A part of the event, such as an alarm, whose own DURATION and SUMMARY are not the event's. */
@@ -55,11 +54,13 @@ function createCollector() {
   let isClosed = false;
 
   function begin(name: string, line: number) {
-    if (name === 'VCALENDAR') isClosed = false;
-    else if (name === 'VTIMEZONE') calendar.zones.push((zone = []));
+    if (name === 'VCALENDAR') {
+      isClosed = false;
+      zones = [];
+    } else if (name === 'VTIMEZONE') zones.push((zone = []));
     else if (name !== 'VEVENT') part ??= name;
     else {
-      calendar.events.push((event = { line, lines: new Map() }));
+      events.push((event = { line, lines: new Map(), zones }));
       zone = part = null;
     }
   }
@@ -87,9 +88,9 @@ function createCollector() {
       if (lines) lines.push(line);
       else event.lines.set(name, [line]);
     },
-    finish(): RawCalendar {
+    finish(): RawEvent[] {
       if (!isClosed) throw new CalendarError('cut_short');
-      return calendar;
+      return events;
     },
   };
 }

@@ -1,4 +1,4 @@
-import { MS_PER_DAY } from '../days.ts';
+import { MS_PER_DAY, type DayNumber } from '../days.ts';
 import type { CalendarEvent, Timing } from './events.ts';
 import { UTC, type IntlZone } from './intl-zone.ts';
 import { repeats, type Budget } from './repeats.ts';
@@ -7,8 +7,9 @@ import {
   dayNamedBy,
   dayNumberOf,
   instantOf,
-  lengthBetween,
+  timeOfDayMs,
   totalMs,
+  wallTimeIn,
   type Stamp,
 } from './stamps.ts';
 import type { EventDetails } from './types.ts';
@@ -46,10 +47,10 @@ export function instancesOf(
   const keyOf = (stamp: Stamp) => instanceKey(stamp, series.start, scope.viewer);
   const removed = new Set(series.removed.map(keyOf));
   const replaced = new Map(changes.map((change) => [keyOf(change.replaces!.instance), change]));
-  const shifts = shiftsOf(changes);
+  const shifts = shiftsOf(changes, series.start, scope.viewer);
 
-  const instances = [...replaced].flatMap(([key, change]): Instance[] =>
-    removed.has(key) ? [] : [{ ...change, yearly }],
+  const instances: Omit<Instance, 'yearly'>[] = [...replaced].flatMap(([key, change]) =>
+    removed.has(key) ? [] : [change],
   );
   const seen = new Set<string>();
   for (const timing of timingsOf(series, shifts, scope)) {
@@ -59,27 +60,52 @@ export function instancesOf(
     if (seen.has(keys[0]!) || keys.some((key) => removed.has(key) || replaced.has(key))) continue;
     seen.add(keys[0]!);
 
-    const shift = shifts.find(({ sinceMs }) => sinceMs <= instantOf(start));
-    instances.push({
-      start: shift
-        ? { ...start, isDate: shift.change.start.isDate, wallMs: start.wallMs + shift.byMs }
-        : start,
-      length: (shift?.change ?? timing).length,
-      details: (shift?.change ?? series).details,
-      yearly,
-    });
+    const shift = shifts.find(({ sinceMs }) => sinceMs <= start.wallMs);
+    instances.push(
+      shift
+        ? { ...shift.change, start: { ...shift.change.start, wallMs: start.wallMs + shift.byMs } }
+        : { ...timing, details: series.details },
+    );
   }
-  return instances.filter((instance) => isNear(instance, scope));
+  return instances
+    .filter((instance) => isNear(instance, scope))
+    .map(({ start, length, details }) => ({
+      start,
+      length,
+      // Outlook leaves the title out of an instance that was only moved.
+      details: details.title ? details : { ...details, title: series.details.title },
+      yearly,
+    }));
 }
 
-/** Exporters name an instance by its instant in any zone, by its day, or by that day's midnight. */
-function instanceKey(stamp: Stamp, seriesStart: Stamp, viewer: IntlZone): string {
-  if (stamp.isDate || seriesStart.isDate) return `day ${dayNamedBy(stamp, viewer)}`;
+/** Someone invited to single instances gets their changes without the series. The last revision of each counts. */
+export function loneInstances(changes: readonly CalendarEvent[], scope: Scope): Instance[] {
+  const latest = new Map(changes.map((change) => [instantOf(change.replaces!.instance), change]));
+  return [...latest.values()]
+    .filter((change) => isNear(change, scope))
+    .map((change) => ({ ...change, yearly: false }));
+}
+
+/**
+ * Exporters name an instance by its day, by that day's midnight, or by its instant in any zone. This is
+ * the day, or null for an instant.
+ */
+function instanceDay(stamp: Stamp, seriesStart: Stamp, viewer: IntlZone): DayNumber | null {
+  if (stamp.isDate || seriesStart.isDate) return dayNamedBy(stamp, viewer);
   const isMidnightOfDay =
-    stamp.zone !== UTC && stamp.zone === seriesStart.zone && stamp.wallMs % MS_PER_DAY === 0;
-  return isMidnightOfDay ? `day ${dayNumberOf(stamp.wallMs)}` : String(instantOf(stamp));
+    stamp.zone !== UTC &&
+    stamp.zone === seriesStart.zone &&
+    timeOfDayMs(stamp.wallMs) === 0 &&
+    timeOfDayMs(seriesStart.wallMs) !== 0;
+  return isMidnightOfDay ? dayNumberOf(stamp.wallMs) : null;
 }
 
+function instanceKey(stamp: Stamp, seriesStart: Stamp, viewer: IntlZone): string {
+  const day = instanceDay(stamp, seriesStart, viewer);
+  return day === null ? String(instantOf(stamp)) : `day ${day}`;
+}
+
+/** Both times are on the series' own clock, so that a clock change moves no later instance. */
 interface Shift {
   sinceMs: number;
   byMs: number;
@@ -87,13 +113,21 @@ interface Shift {
 }
 
 /** "This and all later" changes, the latest first. */
-function shiftsOf(changes: readonly CalendarEvent[]): Shift[] {
+function shiftsOf(
+  changes: readonly CalendarEvent[],
+  seriesStart: Stamp,
+  viewer: IntlZone,
+): Shift[] {
   return changes
     .flatMap((change) => {
       if (!change.replaces?.andLater) return [];
       const { instance } = change.replaces;
-      const byMs = totalMs(lengthBetween(instance, change.start));
-      return [{ sinceMs: instantOf(instance), byMs, change }];
+      const day = instanceDay(instance, seriesStart, viewer);
+      const sinceMs =
+        day === null
+          ? wallTimeIn(seriesStart.zone, instance)
+          : day * MS_PER_DAY + timeOfDayMs(seriesStart.wallMs);
+      return [{ sinceMs, byMs: change.start.wallMs - sinceMs, change }];
     })
     .sort((a, b) => b.sinceMs - a.sinceMs);
 }

@@ -1,5 +1,5 @@
 import ICAL from 'ical.js';
-import { isDay, MS_PER_DAY, type DayNumber } from '../days.ts';
+import { MS_PER_DAY, type DayNumber } from '../days.ts';
 import { UTC, type IntlZone, type Zone } from './intl-zone.ts';
 
 /** A date, or a time on some zone's clock. */
@@ -18,7 +18,7 @@ export interface Length {
 export const NO_LENGTH: Length = { wallMs: 0, elapsedMs: 0 };
 
 const LONGEST_SECONDS = 1000 * 365 * 86_400;
-const STAMP = /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d):?(\d\d)?(?:\.\d+)?)?(Z)?$/i;
+const STAMP = /^([1-9]\d{3})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d):?(\d\d)?(?:\.\d+)?)?(Z)?$/i;
 
 /** The value's own shape decides whether it is a date: exporters omit or misuse `VALUE=DATE`. */
 export function parseStamp(value: string, zone: Zone): Stamp {
@@ -26,7 +26,8 @@ export function parseStamp(value: string, zone: Zone): Stamp {
     STAMP.exec(value.replace(/\s/g, '')) ?? [];
   const dateMs = Date.UTC(Number(year), Number(month) - 1, Number(day));
   const clockMs = ((Number(hour ?? 0) * 60 + Number(minute)) * 60 + Number(second)) * 1000;
-  if (!isDay(`${year}-${month}-${day}`) || clockMs > MS_PER_DAY) {
+  // 30 February rolls over into another month.
+  if (new Date(dateMs).getUTCMonth() + 1 !== Number(month) || clockMs > MS_PER_DAY) {
     throw new RangeError(`${value} is not a date`);
   }
   return { wallMs: dateMs + clockMs, isDate: hour === undefined, zone: utc ? UTC : zone };
@@ -44,6 +45,12 @@ export function parseLength(value: string): Length {
 
 export function instantOf({ wallMs, zone }: Stamp): number {
   return zone.toInstant(wallMs);
+}
+
+/** What another zone's clock shows at a stamp. Near a clock change, the first correction can be an hour out. */
+export function wallTimeIn(zone: Zone, stamp: Stamp): number {
+  const corrected = (wallMs: number) => wallMs + instantOf(stamp) - zone.toInstant(wallMs);
+  return corrected(corrected(stamp.wallMs));
 }
 
 export function lengthBetween(start: Stamp, end: Stamp): Length {
