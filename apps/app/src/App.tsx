@@ -17,11 +17,11 @@ import { Window } from './ui/Window';
 
 export function App() {
   const started = useStartedApp();
-  const theme = usePreferences(({ theme }) => theme);
+  const chosenScheme = usePreferences(({ theme }) => (theme === 'system' ? null : theme));
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <SchemeContext value={theme === 'system' ? systemScheme : theme}>
-      <Window>
+    <SchemeContext value={chosenScheme ?? systemScheme}>
+      <Window chosenScheme={chosenScheme}>
         {started && (
           <SafeAreaProvider>
             <I18nProvider i18n={i18n}>
@@ -41,7 +41,7 @@ function useStartedApp() {
   const [started, setStarted] = useState<{ client: Client; path: string | null }>();
   useEffect(() => {
     const starting = startApp();
-    const opening = links.initialPath();
+    const opening = links.initialPath().catch(() => null);
     void opening.then((path) => prefetchScreensAt(path ?? '/'));
     void Promise.all([starting, opening]).then(([{ client }, path]) => {
       const route = routeAt(path ?? '/');

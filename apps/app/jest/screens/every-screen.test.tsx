@@ -2,7 +2,7 @@ import { appleAuth } from '@invertase/react-native-apple-authentication';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { pick } from '@react-native-documents/picker';
 import { screen, within } from '@testing-library/react-native/pure';
-import { DeviceEventEmitter, Linking, Platform } from 'react-native';
+import { Appearance, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import FileShare from 'react-native-share';
 import { apiAs, personOf } from '../../../../tests/harness/api.ts';
 import { seedTrip, snapshotOf } from '../../../../tests/harness/seed.ts';
@@ -125,6 +125,17 @@ test('the trip form with its date picker, which asks before typing is lost', asy
   await find('heading', 'Surf week');
 });
 
+test('Back leads from the code to the address', async () => {
+  await launch();
+  await type('Email', 'back@example.com');
+  await press('Continue');
+  await find('heading', 'Enter your code');
+
+  await goBack();
+
+  await eventually(() => screen.getByDisplayValue('back@example.com'));
+});
+
 test('Join and Profile', async () => {
   await openTrip();
   await goBack();
@@ -134,7 +145,10 @@ test('Join and Profile', async () => {
   await see(/Code not found/);
   await press('Back');
 
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
   await press('Profile');
+  await press('Dark', 'radio');
+  await eventually(() => expect(setColorScheme).toHaveBeenLastCalledWith('dark'));
   await press(/^Delete account/);
   await type('Type DELETE to confirm', 'DELETE');
   await press('Delete');

@@ -88,7 +88,8 @@ export function Marks({
 
 const useStyles = makeStyles((colors) => ({
   scroller: { flex: 1 },
-  surface: { cursor: 'pointer' },
+  // On iOS a drawing takes touches whatever its style says, and reports them from its own corner.
+  surface: { cursor: 'pointer', pointerEvents: 'box-only' },
   band: {
     position: 'absolute',
     top: 0,
@@ -96,6 +97,5 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: 9,
     borderWidth: 1,
     borderColor: colors.accent,
-    pointerEvents: 'none',
   },
 }));

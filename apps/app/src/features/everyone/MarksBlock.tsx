@@ -48,7 +48,6 @@ export const MarksBlock = memo(function MarksBlock({
         position: 'absolute',
         left: firstColumn * columnWidth,
         top: firstRow * rowHeight,
-        pointerEvents: 'none',
       }}
     />
   );

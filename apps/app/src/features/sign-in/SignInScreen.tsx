@@ -11,6 +11,7 @@ import { Screen } from '../../ui/Screen';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { useSystemBack } from '../../ui/useSystemBack';
 import { CodeStep } from './CodeStep';
 import { Providers } from './Providers';
 import { Welcome } from './Welcome';
@@ -32,7 +33,10 @@ export function SignInScreen({ onBack }: { onBack?: () => void }) {
     { fields: ['email'] },
   );
 
-  if (sentTo) return <CodeStep email={sentTo} onBack={() => setSentTo(null)} />;
+  const changeAddress = () => setSentTo(null);
+  useSystemBack(sentTo ? changeAddress : onBack);
+
+  if (sentTo) return <CodeStep email={sentTo} onBack={changeAddress} />;
   return (
     <Screen
       centered={!onBack}

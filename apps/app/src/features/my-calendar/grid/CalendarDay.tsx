@@ -39,7 +39,7 @@ export const CalendarDay = memo(function CalendarDay(props: DayLook & { isTabSto
       color={colors[place === 'markable' ? NUMERAL_COLORS[status] : 'secondary']}
       numeralSize={metrics.numeralSize}
       disabled={place !== 'markable'}
-      tabIndex={isTabStop ? 0 : -1}
+      isTabStop={isTabStop}
       onPress={(extending) => {
         brush.tap(day, extending);
         haptics.tick();

@@ -12,17 +12,19 @@ export interface DayButtonProps {
   color: string;
   numeralSize: number;
   disabled: boolean;
-  tabIndex: 0 | -1;
+  /** In a browser. On a phone the system moves the focus from day to day. */
+  isTabStop: boolean;
   /** `extending` is true for a click with the Shift key. */
   onPress: (extending: boolean) => void;
 }
 
 /** A day's numeral and touch target, over the tile that its week draws. */
-export function DayButton({ day, label, color, numeralSize, onPress, ...rest }: DayButtonProps) {
+export function DayButton(props: DayButtonProps) {
+  const { id, day, label, color, numeralSize, disabled, onPress } = props;
   const styles = useStyles();
   return (
     <Pressable
-      {...rest}
+      {...{ id, disabled }}
       role="button"
       aria-label={label}
       onPress={() => onPress(false)}
