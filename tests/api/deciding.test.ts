@@ -202,6 +202,26 @@ test('a member is never also expected, however their name got on the list', asyn
   expect(await expected()).toEqual(['Dev']);
 });
 
+test.each([
+  ['a rename', (guest) => guest.must('PATCH', '/users/me', { displayName: 'Zoë' })],
+  [
+    'signing in to an account of that name',
+    async (guest) => {
+      const token = `test:${(await signIn(server.url, 'Zoë')).id}`;
+      await guest.must('POST', '/auth/exchange', { provider: 'email', token });
+    },
+  ],
+])('the owner hears when the last expected friend turns up through %s', async (_, becomeZoe) => {
+  const { sam, ana, ben, trip, set, heard } = await threeFriends({ expectedNames: ['Zoë'] });
+  const guest = await joinAsGuest(server.url, trip.inviteLink, 'Z');
+  for (const person of [sam, ana, ben, guest]) await set(person, { answered: true });
+  await heard();
+
+  await becomeZoe(guest);
+  expect((await snapshotOf(sam, trip)).group.expectedNames).toEqual([]);
+  expect(typesOf(await heard())).toEqual([['all_answered'], [], []]);
+});
+
 test('the reminder waits while the owner is alone', async () => {
   const [sam, ana] = await Promise.all(['Sam', 'Ana'].map((name) => signIn(server.url, name)));
   const trip = await tripOf(sam, [], {

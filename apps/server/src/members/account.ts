@@ -26,9 +26,14 @@ async function forEachGroupOf(
   }
 }
 
+/** Under their new name, a member may be the last friend whom the owner was waiting for. */
+async function noteNewName(change: Change): Promise<void> {
+  if (await strikeOffMembers(change)) await tellIfAllAnswered(change);
+}
+
 /** After a rename, which every snapshot of theirs shows. */
 export function touchGroupsOf(tx: Transaction, userId: string): Promise<void> {
-  return forEachGroupOf(tx, userId, strikeOffMembers);
+  return forEachGroupOf(tx, userId, noteNewName);
 }
 
 export function endAllMemberships(tx: Transaction, userId: string): Promise<void> {
@@ -85,6 +90,7 @@ export function mergeMemberships(tx: Transaction, guestId: string, userId: strin
     const own = await findMembership(tx.db, { groupId, userId });
     await (own ? absorb(change, own, guest) : saveMembership(tx.db, guest, { userId }));
     if (change.group.ownerId === guestId) await saveGroup(change, { ownerId: userId });
+    await strikeOffMembers(change);
     await tellIfAllAnswered(change);
   });
 }
