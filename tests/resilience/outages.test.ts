@@ -1,4 +1,7 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { daysOf, windowOf } from '@tripspan/core';
+import getPort from 'get-port';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { eventually } from '../harness/accounts.ts';
@@ -48,6 +51,11 @@ async function ownPostgres() {
   return { postgres, env: { ...(await freshEnv(postgres.url)), LOG_LEVEL: 'silent' } };
 }
 
+function spawnedWithLittleRoom(env, command = 'exec "$@"') {
+  const script = `ulimit -f ${Math.ceil(ROOM_BYTES / 512)}; ${command}`;
+  return spawned(env, ['sh', '-c', script, 'sh', process.execPath, 'apps/server/src/main.ts']);
+}
+
 const isReady = async ({ url }) => (await send(url, 'GET', '/readyz')).status === 200;
 
 if (onPostgres) {
@@ -92,15 +100,7 @@ if (onPostgres) {
 } else {
   test('a full disk gives errors and no damage, and reading goes on', async () => {
     const env = await freshEnv();
-    const limit = `ulimit -f ${Math.ceil(ROOM_BYTES / 512)}; exec "$@"`;
-    const cramped = await spawned(env, [
-      'sh',
-      '-c',
-      limit,
-      'sh',
-      process.execPath,
-      'apps/server/src/main.ts',
-    ]);
+    const cramped = await spawnedWithLittleRoom(env);
     const { owner } = await seedTrip(cramped.url, { members: 1 });
 
     const { kept, refusal } = await fillUp(owner);
@@ -111,5 +111,19 @@ if (onPostgres) {
     await expectWhole(at(await started({ env }), owner), kept);
     const { rows } = await sql`pragma integrity_check`.execute(await databaseOf(env));
     expect(rows).toEqual([{ integrity_check: 'ok' }]);
+  });
+
+  test('a log on a full disk stops neither the serving nor the stopping', async () => {
+    const env = { ...(await freshEnv()), PORT: String(await getPort()), LOG_LEVEL: 'debug' };
+    writeFileSync(join(env.DATA_DIR, 'log'), Buffer.alloc(2 * ROOM_BYTES));
+    const server = await spawnedWithLittleRoom(
+      env,
+      'echo "Tripspan is at http://127.0.0.1:$PORT"; exec "$@" >> "$DATA_DIR/log"',
+    );
+    await eventually(() => isReady(server)).toBe(true);
+
+    const { owner, group } = await seedTrip(server.url);
+    expect((await snapshotOf(owner, group)).members).toHaveLength(2);
+    expect(await server.stop()).toBe(0);
   });
 }

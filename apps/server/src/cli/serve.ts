@@ -4,6 +4,8 @@ import { serve } from '../serve.ts';
 const GRACE_MS = 10_000;
 
 export async function serveUntilStopped(config: Config): Promise<void> {
+  // A log that cannot be written, as on a full disk, is no reason to stop serving.
+  process.stdout.on('error', () => {});
   const server = await serve(config);
 
   // A terminal and the launcher both pass on one Ctrl-C.

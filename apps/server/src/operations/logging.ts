@@ -8,20 +8,24 @@ const withoutAddresses = (text: unknown) => String(text).replace(ADDRESSES, '[ad
 
 /** JSON lines. Of an error only its kind and trace are kept, since drivers attach the data that they were given. */
 export function createLog(level: string): Logger {
-  return pino({
-    level,
-    base: null,
-    timestamp: pino.stdTimeFunctions.isoTime,
-    formatters: { level: (name) => ({ level: name }) },
-    serializers: {
-      // An error that is logged without a message lends its own.
-      msg: withoutAddresses,
-      err: (error?: Partial<NodeJS.ErrnoException>) => ({
-        code: error?.code,
-        stack: withoutAddresses(error?.stack ?? error),
-      }),
-      cause: withoutAddresses,
-      req: ({ method }: { method?: string }) => ({ method }),
+  return pino(
+    {
+      level,
+      base: null,
+      timestamp: pino.stdTimeFunctions.isoTime,
+      formatters: { level: (name) => ({ level: name }) },
+      serializers: {
+        // An error that is logged without a message lends its own.
+        msg: withoutAddresses,
+        err: (error?: Partial<NodeJS.ErrnoException>) => ({
+          code: error?.code,
+          stack: withoutAddresses(error?.stack ?? error),
+        }),
+        cause: withoutAddresses,
+        req: ({ method }: { method?: string }) => ({ method }),
+      },
     },
-  });
+    // pino's own stream ends the process when a write fails, and then retries it for ever.
+    process.stdout,
+  );
 }
