@@ -115,6 +115,8 @@ test.each(['google', 'apple'] as const)(
     ];
     const ana = await server.signInByEmail('Ana');
     const theirs = await tripOf(ana);
+    // Ana's own count of confirmations is there from the start.
+    await (await tripOf(ana)).confirm();
     await server.delivered();
     const before = await dumpOf(server);
 
@@ -127,6 +129,7 @@ test.each(['google', 'apple'] as const)(
     for (const trip of [own, theirs]) await leaveTraces(leaver, trip, note);
     await leaver.call('POST', '/groups/join', { code: 'ZZZZZZ' });
     await leaver.must('GET', '/users/me/export');
+    await own.confirm();
     if (provider === 'google') {
       await server.nobody.must('POST', '/auth/email/start', { email });
       await mailbox.codeFor(email);

@@ -81,3 +81,14 @@ test('wrong invite codes, reports and downloads are limited by account', async (
   expect(refused(await times(12, () => sam.call('GET', '/users/me/export')))).toBe(2);
   await ana.must('POST', '/groups/join', { code: trip.inviteCode });
 });
+
+test('an owner cannot flood the members with mail by confirming and reopening', async () => {
+  const sam = await server.signInByEmail('Sam');
+  await sam.must('PATCH', '/users/me', { emailNotices: false });
+  const trip = await tripOf(sam);
+  for (let round = 0; round < 60; round++) {
+    await trip.confirm();
+    await trip.reopen();
+  }
+  await expect(trip.confirm()).rejects.toThrow(/429.*Too many confirmations/);
+});

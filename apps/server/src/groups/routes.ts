@@ -1,5 +1,6 @@
 import { earliestToday } from '@tripspan/core';
 import type { Handlers } from '../http/handlers.ts';
+import { CONFIRMATIONS } from '../users/limits.ts';
 import { changeGroup, deleteGroup } from './change.ts';
 import { confirm, reopen } from './confirming.ts';
 import { replaceInvite } from './invites.ts';
@@ -22,8 +23,10 @@ export const groupHandlers = {
     await changeGroup(context, caller, params.id, 'owner', deleteGroup);
     return {};
   },
-  confirm: (context, { caller, params, body }) =>
-    changeGroup(context, caller, params.id, 'owner', (change) => confirm(change, body)),
+  async confirm(context, { caller, params, body }) {
+    await context.limits.consume(CONFIRMATIONS, caller.userId);
+    return changeGroup(context, caller, params.id, 'owner', (change) => confirm(change, body));
+  },
   reopen: (context, { caller, params }) => changeGroup(context, caller, params.id, 'owner', reopen),
   nudge: async (context, { caller, params }) => ({
     nudged: await changeGroup(context, caller, params.id, 'owner', nudge),

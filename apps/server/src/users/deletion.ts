@@ -6,7 +6,7 @@ import { forgetRequests } from '../limits/requests.ts';
 import { endAllMemberships } from '../members/account.ts';
 import { GUESSES_BY_USER, JOINS } from '../members/joining.ts';
 import { enqueueRevocation } from '../notify/outbox.ts';
-import { EXPORTS, REPORTS } from './limits.ts';
+import { CONFIRMATIONS, EXPORTS, REPORTS } from './limits.ts';
 import { lockUser } from './lock.ts';
 
 /** Removes a locked user who is in no group, with their identities, sign-ins and waiting notices. */
@@ -18,7 +18,9 @@ export async function removeUser(tx: Transaction, userId: string): Promise<void>
 function forgetCounts({ limits }: Context, userId: string, emails: string[]): Promise<unknown> {
   return Promise.all([
     forgetRequests(limits, userId),
-    ...[EXPORTS, REPORTS, GUESSES_BY_USER, JOINS].map((limit) => limits.forget(limit, userId)),
+    ...[CONFIRMATIONS, EXPORTS, REPORTS, GUESSES_BY_USER, JOINS].map((limit) =>
+      limits.forget(limit, userId),
+    ),
     ...emails.flatMap((email) =>
       [CODES_SENT, WRONG_CODES].map(({ byEmail }) => limits.forget(byEmail, email)),
     ),
