@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { eventually } from '../harness/accounts.ts';
 import { openStream, send, signIn } from '../harness/api.ts';
 import { seedTrip } from '../harness/seed.ts';
@@ -56,7 +56,11 @@ if (onPostgres) {
     test('connections that fall silent give 503, and are replaced', async () => {
       const env = await freshEnv();
       const relay = await startRelay(env.DATABASE_URL);
-      const { url } = await spawned({ ...env, DATABASE_URL: relay.url });
+      const { url, context } = await started({
+        env: { ...env, DATABASE_URL: relay.url, LOG_LEVEL: 'silent' },
+      });
+      const busIsBack = vi.fn();
+      context.bus.subscribe('reconnected', busIsBack);
       const probe = () =>
         Promise.all(
           Array.from({ length: 10 }, async () => (await send(url, 'GET', '/readyz')).status),
@@ -64,8 +68,22 @@ if (onPostgres) {
       await probe();
 
       relay.fallSilent();
+      context.bus.publish({ type: 'outboxWork' });
       expect(await probe()).toContain(503);
       await eventually(probe).toEqual(Array(10).fill(200));
+      await eventually(() => busIsBack).toHaveBeenCalled();
+    });
+
+    test("another program's message on the bus is passed over", async () => {
+      const env = await freshEnv();
+      const listening = await spawned(env);
+      const { owner, group, path } = await seedTrip((await started({ env })).url);
+      const stream = await openStream(listening.url, `${path}/stream`, owner.token);
+      await stream.waitFor();
+
+      await sql`notify tripspan`.execute(await databaseOf(env));
+      const { version } = await owner.must('PUT', `${path}/hearts/${group.windowStart}`);
+      await eventually(() => stream.messages.at(-1)).toEqual({ version });
     });
 
     test('a node goes on after a newer one has added a column', async () => {
