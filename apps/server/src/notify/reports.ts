@@ -4,7 +4,7 @@ import type { OutboxRow } from '../db/tables/outbox.ts';
 import { inTransaction } from '../db/transaction.ts';
 import { findMembership, namedMember, requireMember } from '../members/access.ts';
 import { REPORTS } from '../users/limits.ts';
-import { lockUser } from '../users/lock.ts';
+import { lockUser, tryLockUser } from '../users/lock.ts';
 import { sendMail } from './channels/smtp.ts';
 import { enqueue } from './outbox.ts';
 import type { Outcome } from './outcome.ts';
@@ -16,13 +16,15 @@ export async function fileReport(
   { message, userId: aboutUserId }: BodyOf<'report'>,
 ): Promise<void> {
   await requireMember(context, groupId, userId);
-  if (aboutUserId) await namedMember(context.db, { groupId, userId: aboutUserId });
   if (!context.config.accounts.contactEmail)
     throw new Refusal('conflict', 'This server has no CONTACT_EMAIL to report to');
   await context.limits.consume(REPORTS, userId);
 
   await inTransaction(context, async (tx) => {
-    await lockUser(tx, userId);
+    // Neither account may go before the row refers to it.
+    for (const id of [userId, aboutUserId ?? userId].sort())
+      await (id === userId ? lockUser : tryLockUser)(tx, id);
+    if (aboutUserId) await namedMember(tx.db, { groupId, userId: aboutUserId });
     await enqueue(tx, [
       { lane: 'mail', type: 'report', userId, groupId, aboutUserId, text: message },
     ]);
