@@ -158,6 +158,13 @@ describe.each(Object.values(streams))('the stream %s', (route) => {
     }
   });
 
+  it('tells a plain request that it is a WebSocket', async () => {
+    expect(await trip.owner.call('GET', route.replace(':id', trip.group.id))).toMatchObject({
+      status: 400,
+      body: { code: 'invalid', message: expect.stringContaining('WebSocket') },
+    });
+  });
+
   it('closes on text that is not UTF-8, and on a message over the limit', async () => {
     const [broken, large] = [await open(), await open()];
     broken.socket.send(Buffer.from([0xc0, 0x80]), { binary: false });

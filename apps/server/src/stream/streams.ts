@@ -82,6 +82,7 @@ export async function serveStreams(app: FastifyInstance, context: Context): Prom
   });
 
   async function preValidation(request: FastifyRequest): Promise<void> {
+    if (!request.ws) throw new Refusal('invalid', 'This path must be opened as a WebSocket');
     check(paramsSchema, request.params);
     const { origin, host } = request.headers;
     // Phones send the address that they dialled, and programs may send none.
