@@ -1,5 +1,12 @@
 import { randomBytes } from 'node:crypto';
-import { accessSync, constants, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import {
+  accessSync,
+  appendFileSync,
+  constants,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import type { Config } from './config.ts';
 import { OperatorError } from './operator-error.ts';
@@ -17,13 +24,14 @@ export function dataFile({ dataDir }: Config, name: string): string {
   return join(dataDir, name);
 }
 
+const firstLineOf = (path: string) => readFileSync(path, 'utf8').trim().split('\n')[0]!;
+
 /** `SECRET` or, without it, the one kept in `DATA_DIR`. */
 export function secretOf(config: Config): string {
   if (config.secret) return config.secret;
   const path = dataFile(config, 'secret');
-  if (!existsSync(path))
-    writeFileSync(path, randomBytes(32).toString('hex'), { mode: 0o600, flag: 'wx', flush: true });
-  const secret = readFileSync(path, 'utf8').trim();
-  if (!secret) throw new OperatorError(`${path} is empty. Delete it to have a new secret made.`);
-  return secret;
+  // Of processes that start together each may add a line, and all then take the first.
+  if (!existsSync(path) || !firstLineOf(path))
+    appendFileSync(path, `${randomBytes(32).toString('hex')}\n`, { mode: 0o600, flush: true });
+  return firstLineOf(path);
 }

@@ -1,4 +1,4 @@
-import { closeSync, openSync } from 'node:fs';
+import { closeSync, existsSync, openSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -47,11 +47,23 @@ function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
   };
 }
 
+function enterWalMode(sqlite: Sqlite.Database, triesLeft = 10): void {
+  try {
+    sqlite.pragma('journal_mode = WAL');
+  } catch (error) {
+    if ((error as { code?: string }).code !== 'SQLITE_BUSY' || triesLeft === 0) throw error;
+    // Unlike a transaction, this change does not wait for another process that is making it too.
+    sqlite.exec('begin immediate; rollback');
+    enterWalMode(sqlite, triesLeft - 1);
+  }
+}
+
 export function openSqlite(path: string): Database {
-  // SQLite gives its journal files the mode of this one.
-  if (path !== ':memory:') closeSync(openSync(path, 'a', 0o600));
+  // SQLite gives its journal files the mode of this one. Closing a file that this process has open
+  // already would drop its locks.
+  if (path !== ':memory:' && !existsSync(path)) closeSync(openSync(path, 'a', 0o600));
   const sqlite = new Sqlite(path);
-  sqlite.pragma('journal_mode = WAL');
+  enterWalMode(sqlite);
   // A reopened WAL database would fall back to NORMAL, which can lose the last commits.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
