@@ -1,7 +1,7 @@
 import { spanCovers, spanLength, weekdayOf, type Day, type Span } from './days.ts';
 import type { Problem, Reason } from './errors.ts';
-import type { Group } from './model.ts';
-import { assessSpan, type Rankable } from './ranking.ts';
+import type { Group, Rankable } from './model.ts';
+import { assessSpan } from './ranking.ts';
 import { windowOf } from './settings.ts';
 
 const invalid = (field: keyof Span, reason: Reason, cause: string): Problem => ({

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { dayAt, earliestToday, isDay, toDay, toDayNumber, weekdayOf } from './index.ts';
+import { dayAt, daysOf, earliestToday, isDay, toDay, toDayNumber, weekdayOf } from './index.ts';
 
 test.each([
   '2027-02-30',
@@ -25,6 +25,17 @@ test('days and their numbers convert both ways, in the same order, with the righ
       expect(weekdayOf(day)).toBe(new Date(day).getUTCDay() || 7);
     }),
     { seed: 4280, numRuns: 2000 },
+  );
+});
+
+test('a span lists each of its days once, and none if it is reversed', async () => {
+  await fc.assert(
+    fc.property(fc.nat(60_000), fc.integer({ min: -2, max: 400 }), (first, length) => {
+      expect(daysOf({ start: toDay(first), end: toDay(first + length - 1) })).toEqual(
+        Array.from({ length }, (_, offset) => toDay(first + offset)),
+      );
+    }),
+    { seed: 4280 },
   );
 });
 

@@ -48,18 +48,18 @@ export function spanFrom(start: Day, length: number): Span {
   return { start, end: addDays(start, length - 1) };
 }
 
+const DAYS_OF_MONTH = Array.from({ length: 31 }, (_, index) => String(index + 1).padStart(2, '0'));
+
+/** Goes month by month, since formatting a Date is slow. */
 export function daysOf(span: Span): Day[] {
   const days: Day[] = [];
-  const last = toDayNumber(span.end);
-  let day = '';
-  for (let number = toDayNumber(span.start); number <= last; number++) {
-    // Formatting a Date is slow, and only needed where a month may end.
-    const dayOfMonth = Number(day.slice(8));
-    day =
-      day && dayOfMonth < 28
-        ? day.slice(0, 8) + String(dayOfMonth + 1).padStart(2, '0')
-        : toDay(number);
-    days.push(day);
+  const [first, length] = [toDayNumber(span.start), spanLength(span)];
+  while (days.length < length) {
+    const date = new Date((first + days.length) * MS_PER_DAY);
+    const month = date.toISOString().slice(0, 8);
+    const monthEnd = new Date(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1, 0));
+    const rest = DAYS_OF_MONTH.slice(date.getUTCDate() - 1, monthEnd.getUTCDate());
+    for (const dayOfMonth of rest.slice(0, length - days.length)) days.push(month + dayOfMonth);
   }
   return days;
 }

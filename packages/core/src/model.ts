@@ -105,6 +105,14 @@ export interface FullSnapshot {
   marks: DayMark[];
 }
 
+/** What ranking reads of a compact snapshot. */
+export interface Rankable {
+  group: Pick<GroupSettings, 'windowStart' | 'windowEnd' | 'tripLength' | 'minHeadcount'> &
+    Partial<Pick<GroupSettings, 'startWeekdays'>>;
+  members: readonly (Pick<CompactMember, 'userId' | 'days'> &
+    Partial<Pick<CompactMember, 'partySize' | 'required'>>)[];
+}
+
 export interface Candidate extends Span {
   /** People who are available or maybe. */
   availableCount: number;

@@ -1,14 +1,13 @@
 import { countPeople, DAY_CHARS, daysDuring } from './availability.ts';
-import { addDays, spanLength, type Day, type Span } from './days.ts';
-import type { Candidate } from './model.ts';
-import { rankCandidates, type Rankable } from './ranking.ts';
+import { addDays, daysBetween, spanLength, type Day, type Span } from './days.ts';
+import type { Candidate, Rankable } from './model.ts';
+import { assessSpan } from './ranking.ts';
+import { bestSpan } from './tallies.ts';
 
-/** The one day of a span that a member cannot make; null if they miss none or several. */
-function onlyMissedDay(group: Rankable['group'], days: string, span: Span): Day | null {
-  const during = daysDuring(group, days, span);
+/** Where a member's marks for a span have their one Unavailable day; null for none or several. */
+function onlyMiss(during: string): number | null {
   const missed = during.indexOf(DAY_CHARS.unavailable);
-  const isOnly = missed >= 0 && missed === during.lastIndexOf(DAY_CHARS.unavailable);
-  return isOnly ? addDays(span.start, missed) : null;
+  return missed >= 0 && missed === during.lastIndexOf(DAY_CHARS.unavailable) ? missed : null;
 }
 
 /** "Ben and Emi miss only Friday": who is out for a single day of a longer span, by that day. */
@@ -16,14 +15,16 @@ export function oneDayMisses(
   { group, members }: Rankable,
   span: Span,
 ): { day: Day; userIds: string[] }[] {
-  if (spanLength(span) === 1) return [];
-  const byDay = new Map<Day, string[]>();
+  const length = spanLength(span);
+  if (length === 1) return [];
+  const from = daysBetween(group.windowStart, span.start);
+  const byMiss = new Map<number, string[]>();
   for (const { userId, days } of members) {
-    const day = onlyMissedDay(group, days, span);
-    if (day) byDay.set(day, [...(byDay.get(day) ?? []), userId]);
+    const missed = onlyMiss(days.slice(from, from + length));
+    if (missed !== null) byMiss.set(missed, [...(byMiss.get(missed) ?? []), userId]);
   }
-  return [...byDay]
-    .map(([day, userIds]) => ({ day, userIds }))
+  return [...byMiss]
+    .map(([missed, userIds]) => ({ day: addDays(span.start, missed), userIds }))
     .sort((a, b) => (a.day < b.day ? -1 : 1));
 }
 
@@ -35,10 +36,8 @@ export function shorterTrip(
 ): Candidate | null {
   const { group, members } = snapshot;
   if (group.tripLength === 1) return null;
-  const [shorter] = rankCandidates(
-    { group: { ...group, tripLength: group.tripLength - 1 }, members },
-    today,
-  );
+  const span = bestSpan({ group: { ...group, tripLength: group.tripLength - 1 }, members }, today);
+  const shorter = span && assessSpan(snapshot, span);
   if (!shorter?.qualifies) return null;
   const [best] = ranked;
   return !best?.qualifies || shorter.availableCount > best.availableCount ? shorter : null;
@@ -56,8 +55,8 @@ export function dayInTheWay(
 
   for (const { start, end, unavailableUserIds } of ranked) {
     if (unavailableUserIds.length > 1 || unavailableUserIds[0] !== userId) continue;
-    const day = onlyMissedDay(group, member.days, { start, end });
-    if (day) return { day, span: { start, end } };
+    const missed = onlyMiss(daysDuring(group, member.days, { start, end }));
+    if (missed !== null) return { day: addDays(start, missed), span: { start, end } };
   }
   return null;
 }

@@ -1,16 +1,17 @@
 import { countPeople, freeCounts } from './availability.ts';
 import type { Day } from './days.ts';
 import type { Snapshot, Standing } from './model.ts';
-import { assessSpan, rankCandidates } from './ranking.ts';
+import { assessSpan } from './ranking.ts';
 import { confirmedSpanOf } from './settings.ts';
+import { bestSpan } from './tallies.ts';
 
 const OUTLOOK_STEPS = 48;
 
 export function standingOf(snapshot: Snapshot, today: Day): Standing {
   const { group, members } = snapshot;
   const peopleCount = countPeople(members);
-  const confirmed = confirmedSpanOf(group);
-  const lead = confirmed ? assessSpan(snapshot, confirmed) : rankCandidates(snapshot, today)[0];
+  const span = confirmedSpanOf(group) ?? bestSpan(snapshot, today);
+  const lead = span && assessSpan(snapshot, span);
   return {
     memberCount: members.length,
     peopleCount,

@@ -1,6 +1,5 @@
 import type { Day } from '../days.ts';
-import type { Candidate } from '../model.ts';
-import type { Rankable } from '../ranking.ts';
+import type { Candidate, Rankable } from '../model.ts';
 
 /** The window's dates, found by stepping a calendar rather than by the arithmetic under test. */
 export function plainDates({ windowStart, windowEnd }: Rankable['group']): Day[] {
