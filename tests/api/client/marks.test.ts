@@ -53,6 +53,15 @@ test('marks outlast a failing server and a restart, and are sent with the trip c
   await eventually(() => restarted.state().list.groups?.[0]?.answered).toBe(true);
 });
 
+test('the list keeps "I\'m done" between its answer and the snapshot that shows it', async () => {
+  const { tab, group, unwatch } = await scenes.member();
+  tab.network = ({ method }, send) => (method === 'GET' ? new Promise(() => {}) : send());
+  tab.client.marks.setAnswered(group.id, true);
+  await eventually(() => tab.state().groups[group.id]!.unsentCount).toBe(0);
+  unwatch();
+  expect(tab.state().list.groups).toMatchObject([{ answered: true }]);
+});
+
 test('a queued day that has left the window returns when the window widens', async () => {
   const { tab, owner, group, path, stored } = await scenes.member();
   tab.network = down;

@@ -40,7 +40,11 @@ export function setUpScenes() {
       const elsewhere = await signIn(server.url, 'Ana', id);
       await scene.tab.signIn(id);
       await scene.tab.client.groups.join(scene.group.inviteCode.toLowerCase());
-      return { ...scene, id, elsewhere, unwatch: await scene.tab.watch(scene.group) };
+      const unwatch = await scene.tab.watch(scene.group);
+      // The first fetches must be over, or their answers would race with whatever the test does next.
+      await scene.tab.client.groups.load(scene.group.id);
+      await scene.tab.client.groups.refreshList();
+      return { ...scene, id, elsewhere, unwatch };
     },
     /** A guest has the trip open, and `id` is an account that already exists. */
     async guest() {

@@ -9,11 +9,17 @@ import type { ClientState } from '../types.ts';
 /** The list lies under the open trip, so it need not be worked out again on every tap. */
 const SETTLE_MS = 400;
 
+interface Groups {
+  /** The version of the taps that have their answer but are in no snapshot yet. */
+  awaitedVersion: (groupId: string) => number;
+  recheck: (groupId: string) => void;
+}
+
 /** The Groups list: the server's, with what this device knows better on top. */
 export function createList(
   { ports, store }: Context,
   { userId, api }: SignIn,
-  recheck: (groupId: string) => void,
+  { awaitedVersion, recheck }: Groups,
 ) {
   const summaries = new WeakMap<Snapshot, { today: Day; summary: GroupSummary }>();
   let listed: GroupSummary[] | null = null;
@@ -44,8 +50,9 @@ export function createList(
     const { groups, list, today } = store.getState();
     const byId = new Map(listed?.map((summary) => [summary.id, summary]));
     for (const [id, { snapshot, unsentCount, status: groupStatus }] of Object.entries(groups)) {
+      const ownVersion = Math.max(snapshot?.version ?? 0, awaitedVersion(id));
       if (groupStatus === 'gone') byId.delete(id);
-      else if (snapshot && (unsentCount > 0 || snapshot.version > (byId.get(id)?.version ?? 0)))
+      else if (snapshot && (unsentCount > 0 || ownVersion > (byId.get(id)?.version ?? 0)))
         byId.set(id, summaryOf(snapshot, today));
     }
     const shown = new Map(list.groups?.map((summary) => [summary.id, summary]));

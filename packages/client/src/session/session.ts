@@ -4,6 +4,7 @@ import { createJob } from '../job.ts';
 import { keys } from '../keys.ts';
 import { isRefusal, type Api } from '../net/api.ts';
 import { createGroupSync, type GroupSync } from '../sync/group-sync.ts';
+import { awaitedVersion } from '../sync/record.ts';
 import type { GroupState } from '../types.ts';
 import { createList } from './list.ts';
 import { createNotices } from './notices.ts';
@@ -32,7 +33,10 @@ export function createSession(
       throw error;
     });
   const signIn = { userId, token, api };
-  const list = createList(context, signIn, (groupId) => void group(groupId).refresh());
+  const list = createList(context, signIn, {
+    awaitedVersion: (groupId) => awaitedVersion(syncs.get(groupId)?.replica.record()),
+    recheck: (groupId) => void group(groupId).refresh(),
+  });
   const notices = createNotices(context, signIn, () => void list.refresh());
 
   function publish(groupId: string, state: GroupState): void {

@@ -34,6 +34,14 @@ export function unsentEntries(record: SyncRecord | undefined): Entry[] {
     .sort((a, b) => a.seq - b.seq);
 }
 
+/** The version that the acknowledged entries wait for; 0 if there are none. */
+export function awaitedVersion(record: SyncRecord | undefined): number {
+  const answers = Object.values(record?.pending ?? {}).map(
+    ({ acknowledgedAt = 0 }) => acknowledgedAt,
+  );
+  return Math.max(0, ...answers);
+}
+
 export function withTaps(record: SyncRecord, taps: readonly Tap[]): SyncRecord {
   return produce(record, (draft) => {
     for (const tap of taps) draft.pending[slotOf(tap)] = { tap, seq: draft.nextSeq++ };
