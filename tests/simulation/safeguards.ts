@@ -11,6 +11,8 @@ export const SAFEGUARDS: Record<string, [file: string, text: string, without: st
   'tabs-hear-each-other': [client('session/keeper'), 'session?.reload(key)', 'null'],
   'lowest-seqs-first': [client('sync/record'), 'a.seq - b.seq', 'b.seq - a.seq'],
   'server-skips-seen-seqs': [server('marks/batches'), 'seq > applied', 'true'],
+  'done-waits-behind-marks': [client('sync/record'), '.slice(0, LIMITS.batchChanges)', ".filter(({ tap }, index) => index < LIMITS.batchChanges || 'window' in tap)"],
+  'done-applies-once': [server('marks/batches'), 'isNew(answer)', 'true'],
   'server-checks-membership': [server('marks/batches'), 'membershipId !== membership.id', 'false'],
   'every-change-raises-version': [server('groups/settings'), '...toColumns(after),', '...toColumns(after), version: group.version - 1,'],
   'answer-skips-replaced-entries': [client('sync/record'), 'sent.has(entry.seq)', 'true'],

@@ -73,6 +73,18 @@ test('leaving can be retried after a lost answer', async () => {
   expect(tab.state().list.groups).toEqual([]);
 });
 
+test('a snapshot that arrives after leaving does not bring the trip back', async () => {
+  const { tab, group } = await scenes.member();
+  tab.deaf = true;
+  tab.network = async ({ url }, send) => {
+    const answer = await send();
+    if (url.endsWith('view=compact')) await tab.client.members.leave(group.id);
+    return answer;
+  };
+  await expect(tab.client.groups.load(group.id)).rejects.toThrow('not a member');
+  expect(tab.state().groups[group.id]).toMatchObject({ snapshot: null, status: 'gone' });
+});
+
 test('a heart shows at once, and is taken back if it fails', async () => {
   const { tab, group } = await scenes.member();
   const { id, windowStart } = group;
