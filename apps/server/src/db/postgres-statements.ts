@@ -6,6 +6,28 @@ import { NO_ANSWER, STALE_STATEMENT } from './outage.ts';
 const KEPT_PER_CONNECTION = 200;
 const LONGEST_KEPT_CHARS = 1000;
 
+type Query = (text: string, values: unknown[]) => Promise<Pick<pg.QueryResult, 'rows'>>;
+
+/**
+ * Sends `begin` in one packet with the statement that follows it, since a round trip costs more
+ * than either. It can fail only with its connection, and that statement then fails too.
+ */
+function withoutWaitingForBegin(client: pg.PoolClient, query: Query): Query {
+  let begin: string | null = null;
+  return async (text, values) => {
+    if (/^(begin|start transaction)\b/.test(text)) {
+      begin = text;
+      return { rows: [] };
+    }
+    if (!begin) return query(text, values);
+    client.connection.stream.cork();
+    const both = Promise.all([query(begin, []), query(text, values)]);
+    client.connection.stream.uncork();
+    begin = null;
+    return (await both)[1];
+  };
+}
+
 function keepingStatements(client: pg.PoolClient): PostgresPoolClient {
   const names = new Map<string, string>();
   let spoiled = false;
@@ -19,13 +41,11 @@ function keepingStatements(client: pg.PoolClient): PostgresPoolClient {
     } catch (error) {
       const { code, message } = error as pg.DatabaseError;
       spoiled ||= code === STALE_STATEMENT || message === NO_ANSWER;
-      // Or the rollback would wait as long again.
-      if (message === NO_ANSWER) client.connection.stream.destroy();
       throw error;
     }
   }
   return {
-    query: query as unknown as PostgresPoolClient['query'],
+    query: withoutWaitingForBegin(client, query) as unknown as PostgresPoolClient['query'],
     release: (discard) => client.release(discard || spoiled),
   };
 }

@@ -27,6 +27,7 @@ export function openPool(url: string, max: number, { patient = false } = {}): pg
     ...connectionSettings(url),
     ...(patient && { query_timeout: undefined }),
     max,
+    pipeline: true,
     idleTimeoutMillis: 300_000,
     // A node that vanishes inside a transaction must not keep its locks.
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it, although its types do not say so
