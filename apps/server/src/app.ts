@@ -60,7 +60,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     });
   }
 
-  await sendSecurityHeaders(app, config);
+  sendSecurityHeaders(app, config);
   const countSockets = await serveStreams(app, context);
   if (config.metricsToken) {
     (await import('./operations/metrics.ts')).serveMetrics(

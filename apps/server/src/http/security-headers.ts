@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Config } from '../config.ts';
 
 const SELF = "'self'";
@@ -7,12 +7,10 @@ const NONE = "'none'";
 // react-native-web adds an empty <style> and fills it through the CSSOM.
 const EMPTY_STYLE = "'sha256-47DEQpj8HBSa+/TImW+5JCeuQeRkm5NMpJWZG3hSuFU='";
 
-export async function sendSecurityHeaders(
-  app: FastifyInstance,
-  { accounts, publicUrl }: Config,
-): Promise<void> {
+export function sendSecurityHeaders(app: FastifyInstance, { accounts, publicUrl }: Config): void {
   const forApple = (source: string) => (accounts.apple?.servicesId ? [source] : []);
-  await app.register(helmet, {
+  // Made once: Fastify's own plugin would parse the policy again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -31,4 +29,7 @@ export async function sendSecurityHeaders(
     xFrameOptions: { action: 'deny' },
     strictTransportSecurity: publicUrl?.startsWith('https:') ? { includeSubDomains: false } : false,
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }
