@@ -4,11 +4,11 @@ export type Encoding = 'br' | 'gzip' | 'identity';
 
 const COMPRESSORS = {
   gzip: (bytes: Buffer) => gzipSync(bytes),
-  // Above quality 5, a large snapshot takes many times as long and is barely smaller.
+  // A large snapshot shrinks little more below quality 10, which takes ten times as long.
   br: (bytes: Buffer) =>
     brotliCompressSync(bytes, {
       params: {
-        [constants.BROTLI_PARAM_QUALITY]: 5,
+        [constants.BROTLI_PARAM_QUALITY]: 7,
         [constants.BROTLI_PARAM_LGWIN]: 16,
         [constants.BROTLI_PARAM_SIZE_HINT]: bytes.length,
       },
