@@ -1,6 +1,8 @@
 import { daysOf, windowOf } from '@tripspan/core';
 import { DefaultQueryCompiler } from 'kysely';
 import { afterAll, expect, test, vi } from 'vitest';
+import { inTransaction } from '../../apps/server/src/db/transaction.ts';
+import { endAllMemberships } from '../../apps/server/src/members/account.ts';
 import { signIn } from '../harness/api.ts';
 import { createTrip, seedTrip, snapshotOf } from '../harness/seed.ts';
 import { startServer } from '../harness/server.ts';
@@ -36,7 +38,7 @@ test.each([
   'a %s group takes the same few statements to change and to read',
   async (_, { owner, people, group, path }) => {
     const mark = (status) => owner.must('PUT', `${path}/marks/${group.windowStart}`, { status });
-    expect(await queriesIn(() => mark('maybe'))).toBe(4);
+    expect(await queriesIn(() => mark('maybe'))).toBe(3);
     expect(await queriesIn(() => snapshotOf(owner, group))).toBe(5);
     expect(await queriesIn(() => snapshotOf(people[1], group))).toBe(2);
 
@@ -58,7 +60,7 @@ test.each([
         })),
       });
     // Only a device's first batch has to make its cursor.
-    expect([await queriesIn(sendWindow(0)), await queriesIn(sendWindow(1000))]).toEqual([8, 6]);
+    expect([await queriesIn(sendWindow(0)), await queriesIn(sendWindow(1000))]).toEqual([7, 5]);
   },
 );
 
@@ -67,4 +69,31 @@ test('the list of forty trips takes five statements, and two once they are known
   for (let count = 0; count < 40; count++) await createTrip(sam);
   const list = () => sam.must('GET', '/groups');
   expect([await queriesIn(list), await queriesIn(list)]).toEqual([5, 2]);
+});
+
+test('leaving forty trips takes as few statements as leaving four, and each gets its own heir', async () => {
+  const counts = [];
+  for (const size of [4, 40]) {
+    const [sam, ana, ben] = await Promise.all(
+      ['Sam', 'Ana', 'Ben'].map((name) => signIn(server.url, name)),
+    );
+    const rosters = [[sam], [sam, ana, ben], [sam, ben, ana], [ben, ana, sam]];
+    const owners = {};
+    for (let index = 0; index < size; index++) {
+      const [owner, ...joiners] = rosters[index % rosters.length];
+      const { id } = await createTrip(owner, {}, joiners);
+      if (joiners.length > 0) owners[id] = (owner === sam ? joiners[0] : owner).id;
+    }
+
+    // Counted inside the transaction, before the notices that it leaves are delivered.
+    await inTransaction(server.context, async (tx) => {
+      const transformResult = vi.fn(({ result }) => result);
+      const db = tx.db.withPlugin({ transformQuery: ({ node }) => node, transformResult });
+      await endAllMemberships({ ...tx, db }, sam.id);
+      counts.push(transformResult.mock.calls.length);
+    });
+    const { groups } = await ana.must('GET', '/groups');
+    expect(Object.fromEntries(groups.map(({ id, ownerId }) => [id, ownerId]))).toEqual(owners);
+  }
+  expect(counts).toEqual([8, 8]);
 });

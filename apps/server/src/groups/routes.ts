@@ -1,7 +1,7 @@
 import { earliestToday } from '@tripspan/core';
 import type { Handlers } from '../http/handlers.ts';
 import { CONFIRMATIONS } from '../users/limits.ts';
-import { changeGroup, deleteGroup } from './change.ts';
+import { changeGroup, deleteGroups } from './change.ts';
 import { confirm, reopen } from './confirming.ts';
 import { replaceInvite } from './invites.ts';
 import { listGroups, readCompact, readFull } from './reading.ts';
@@ -20,7 +20,9 @@ export const groupHandlers = {
   updateGroup: (context, { caller, params, body }) =>
     changeGroup(context, caller, params.id, 'owner', (change) => editGroup(change, body)),
   async deleteGroup(context, { caller, params }) {
-    await changeGroup(context, caller, params.id, 'owner', deleteGroup);
+    await changeGroup(context, caller, params.id, 'owner', (change) =>
+      deleteGroups(change, [params.id]),
+    );
     return {};
   },
   async confirm(context, { caller, params, body }) {

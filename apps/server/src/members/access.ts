@@ -33,11 +33,11 @@ export async function namedMember(db: Database, key: MemberKey): Promise<Members
 }
 
 /** Earliest-joined first. */
-export function membershipsOf(db: Database, groupId: string): Promise<MembershipRow[]> {
+export function membershipsOf(db: Database, ...groupIds: string[]): Promise<MembershipRow[]> {
   return db
     .selectFrom('memberships')
     .selectAll()
-    .where('groupId', '=', groupId)
+    .where('groupId', 'in', groupIds)
     .orderBy('joinedAt')
     .execute();
 }

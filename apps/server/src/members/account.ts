@@ -1,46 +1,24 @@
 import type { Context } from '../context.ts';
 import type { MembershipRow } from '../db/tables/groups.ts';
 import type { Transaction } from '../db/transaction.ts';
-import { lockGroup, saveGroup, type Change } from '../groups/change.ts';
+import { lockGroupsOf, saveGroup, type Change } from '../groups/change.ts';
 import { answeredForOf, timestamp } from '../groups/views.ts';
 import { writeMarks } from '../marks/marks.ts';
 import { findMembership, saveMembership } from './access.ts';
 import { tellIfAllAnswered } from './answers.ts';
 import { strikeOffMembers } from './expected.ts';
-import { endMembership } from './leaving.ts';
+import { endMemberships } from './leaving.ts';
 
-/** Locks the user's groups one at a time in id order, which is what keeps two nodes from deadlock. */
-async function forEachGroupOf(
-  tx: Transaction,
-  userId: string,
-  work: (change: Change) => Promise<void>,
-): Promise<void> {
-  const rows = await tx.db
-    .selectFrom('memberships')
-    .select('groupId')
-    .where('userId', '=', userId)
-    .execute();
-  for (const groupId of rows.map((row) => row.groupId).sort()) {
-    const change = await lockGroup(tx, groupId);
-    if (change) await work(change);
+/** After a rename, which every snapshot of theirs shows. */
+export async function touchGroupsOf(tx: Transaction, userId: string): Promise<void> {
+  for (const change of await lockGroupsOf(tx, userId)) {
+    // Under their new name, they may be the last friend whom the owner was waiting for.
+    if (await strikeOffMembers(change)) await tellIfAllAnswered(change);
   }
 }
 
-/** Under their new name, a member may be the last friend whom the owner was waiting for. */
-async function noteNewName(change: Change): Promise<void> {
-  if (await strikeOffMembers(change)) await tellIfAllAnswered(change);
-}
-
-/** After a rename, which every snapshot of theirs shows. */
-export function touchGroupsOf(tx: Transaction, userId: string): Promise<void> {
-  return forEachGroupOf(tx, userId, noteNewName);
-}
-
-export function endAllMemberships(tx: Transaction, userId: string): Promise<void> {
-  return forEachGroupOf(tx, userId, async (change) => {
-    if (await findMembership(tx.db, { groupId: change.group.id, userId }))
-      await endMembership(change, userId);
-  });
+export async function endAllMemberships(tx: Transaction, userId: string): Promise<void> {
+  await endMemberships(tx, await lockGroupsOf(tx, userId), userId);
 }
 
 /** The account's membership stays, since its other devices hold queues for it. What the guest said wins. */
@@ -82,17 +60,21 @@ async function absorb({ db }: Change, own: MembershipRow, guest: MembershipRow):
 }
 
 /** Moves a guest's trips to an account. Both users' rows are locked. */
-export function mergeMemberships(tx: Transaction, guestId: string, userId: string): Promise<void> {
-  return forEachGroupOf(tx, guestId, async (change) => {
+export async function mergeMemberships(
+  tx: Transaction,
+  guestId: string,
+  userId: string,
+): Promise<void> {
+  for (const change of await lockGroupsOf(tx, guestId)) {
     const groupId = change.group.id;
     const guest = await findMembership(tx.db, { groupId, userId: guestId });
-    if (!guest) return;
+    if (!guest) continue;
     const own = await findMembership(tx.db, { groupId, userId });
     await (own ? absorb(change, own, guest) : saveMembership(tx.db, guest, { userId }));
     if (change.group.ownerId === guestId) await saveGroup(change, { ownerId: userId });
     await strikeOffMembers(change);
     await tellIfAllAnswered(change);
-  });
+  }
 }
 
 /** The user's own part of each trip, and nothing of other members'. */

@@ -1,7 +1,7 @@
 import { confirmedSpanOf, earliestToday, spanHas, type MarkChange } from '@tripspan/core';
 import type { MemberKey } from '../db/tables/groups.ts';
 import type { Change, MemberChange } from '../groups/change.ts';
-import { enqueueNotice, withdrawNotices } from '../notify/outbox.ts';
+import { enqueueNotices, withdrawNotices } from '../notify/outbox.ts';
 
 /** A day passes through Unavailable on its way to Maybe, and that is no news. */
 const SECOND_THOUGHTS_MS = 4000;
@@ -42,11 +42,7 @@ export async function watchingForDropOut(
   if (wasGoing === (await isGoing(change, membership))) return;
   if (!wasGoing) return withdrawNotices(change, 'dropped_out', groupId, userId);
   const dueAt = context.now() + SECOND_THOUGHTS_MS;
-  await enqueueNotice(change, {
-    type: 'dropped_out',
-    groupId,
-    userIds: [group.ownerId],
-    aboutUserId: userId,
-    dueAt,
-  });
+  await enqueueNotices(change, [
+    { type: 'dropped_out', groupId, userIds: [group.ownerId], aboutUserId: userId, dueAt },
+  ]);
 }
