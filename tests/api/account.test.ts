@@ -1,5 +1,12 @@
 import { afterAll, expect, test } from 'vitest';
-import { dumpOf, newEmail, startMailServer, tripOf } from '../harness/accounts.ts';
+import {
+  dumpOf,
+  eventually,
+  listenForNotices,
+  newEmail,
+  startMailServer,
+  tripOf,
+} from '../harness/accounts.ts';
 import { openStream } from '../harness/api.ts';
 import { startApple } from '../harness/providers/apple.ts';
 import { startGoogle } from '../harness/providers/google.ts';
@@ -90,8 +97,11 @@ test('deletion passes each trip to its earliest member, deletes the empty ones a
   await leaveTraces(sam, shared, 'Late');
   const stream = await openStream(server.url, `${shared.path}/stream`, sam.token);
   await stream.waitFor();
+  await server.delivered();
+  const heir = await listenForNotices(server, ben);
   await sam.must('DELETE', '/users/me');
 
+  await eventually(heir.notices).toMatchObject([{ type: 'ownership', groupId: shared.id }]);
   expect(await ana.must('GET', shared.path)).toMatchObject({
     group: { ownerId: ben.id },
     members: [{ role: 'owner' }, { userId: ana.id }],
@@ -101,6 +111,16 @@ test('deletion passes each trip to its earliest member, deletes the empty ones a
   expect([4401, 4403]).toContain(await stream.closed);
   expect((await sam.call('GET', '/users/me')).status).toBe(401);
   expect((await server.signInByEmail(undefined, sam.email)).id).not.toBe(sam.id);
+});
+
+test('a user can be in 500 trips and no more, and can delete their account with them all', async () => {
+  const [sam, ana] = [await server.signInByEmail('Sam'), await server.signInByEmail('Ana')];
+  for (let count = 0; count < 500; count++) await tripOf(sam);
+
+  await expect(tripOf(sam)).rejects.toThrow(/409.*too_many_groups/);
+  await expect(tripOf(ana, [sam])).rejects.toThrow(/join: 409.*too_many_groups/);
+  await sam.must('DELETE', '/users/me');
+  expect(JSON.stringify(await dumpOf(server))).not.toContain(sam.id);
 });
 
 test.each(['google', 'apple'] as const)(

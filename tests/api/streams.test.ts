@@ -81,6 +81,12 @@ test('another site’s page cannot open a socket, and the server’s own can', a
   });
 });
 
+test('a user has fifty sockets, and the next is refused', async () => {
+  const { ana, trip } = await listeningMember();
+  for (let count = 1; count < 50; count++) await (await listen(trip.path, ana.token)).waitFor();
+  expect(await (await listen(trip.path, ana.token)).closed).toBe(4429);
+});
+
 test('a socket whose events were lost catches up when the bus is back', async () => {
   const { ana, trip, stream } = await listeningMember();
   const { db, bus } = socketNode.context;
