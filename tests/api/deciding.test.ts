@@ -91,14 +91,14 @@ describe('chasing', () => {
   });
 
   test('the silent are reminded once, the day before the answer-by date', async () => {
-    const { sam, set, heard } = await threeFriends({ answerBy: daysFromNow(5) });
+    const { sam, trip, set, heard } = await threeFriends({ answerBy: daysFromNow(5) });
     await set(sam, { answered: true });
     const remind = async () => (
       await Promise.all([1, 2].map(() => sendDueReminders(server.context))),
       typesOf(await heard())
     );
 
-    server.skipAhead(Date.parse(`${daysFromNow(3)}T13:00:00Z`) - Date.now());
+    server.skipAhead(Date.parse(`${addDays(trip.answerBy, -2)}T13:00:00Z`) - Date.now());
     expect(await remind()).toEqual([[], [], []]);
     server.skipAhead(MS_PER_DAY);
     expect(await remind()).toEqual([[], ['reminder'], ['reminder']]);
@@ -118,7 +118,9 @@ describe('what Confirm asks', () => {
   });
 
   test('only allowed weekdays can start a trip', async () => {
-    const { confirm } = await threeFriends({ startWeekdays: [weekdayOf(daysFromNow(9))] });
+    const window = windowOfDays(10);
+    const startWeekdays = [weekdayOf(addDays(window.windowStart, 2))];
+    const { confirm } = await threeFriends({ ...window, startWeekdays });
     expect((await confirm(1)).body.reason).toBe('wrong_weekday');
     expect((await confirm(2)).status).toBe(200);
   });
@@ -162,6 +164,7 @@ describe('after confirming', () => {
     const { ana, ben, mark, confirm, heard } = await threeFriends();
     await confirm(0);
     await heard();
+    server.holdClock();
     await mark(ben, 0, 'maybe');
     await mark(ben, 5);
     for (const status of ['unavailable', null, 'unavailable']) await mark(ana, 1, status);

@@ -109,6 +109,7 @@ describe('when the mail server refuses', () => {
   async function confirmationHeldUp(smtpCode = 451) {
     const [sam, ana] = [await signIn(url, 'Sam'), await server.signInByEmail('Ana')];
     const trip = await tripOf(sam, [ana]);
+    server.holdClock();
     mailbox.refuse(ana.email, smtpCode);
     await trip.confirm();
     return { ana, trip };

@@ -164,6 +164,7 @@ test.each([
   ['fcm', 500, 10_000, fcmError(500, 'INTERNAL')],
   ['fcm', 503, 10_000, fcmError(503, 'UNAVAILABLE')],
 ] as const)('%s: %i is retried, no sooner than after %i ms', async (channel, _, leastMs, error) => {
+  server.holdClock();
   const { phone } = await confirmFor(channel, [error]);
   expect((await server.nextRetry(channel)).waitMs).toBeGreaterThanOrEqual(leastMs);
   expect(phone.attempts).toBe(1);

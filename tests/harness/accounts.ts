@@ -21,9 +21,10 @@ export const newEmail = (domain = 'example.com') => `${randomUUID().slice(0, 8)}
 export async function startMailServer(env: Env = {}) {
   const mailbox = await startMailbox();
   let aheadMs = 0;
+  let heldAt: number | null = null;
   const server = await startServer({
     env: { SMTP_URL: mailbox.url, LOG_LEVEL: 'silent', PROVIDER_TIMEOUT_MS: '60000', ...env },
-    now: () => Date.now() + aheadMs,
+    now: () => (heldAt ?? Date.now()) + aheadMs,
   });
   const { url, context } = server;
   const warnings = vi.spyOn(context.log, 'warn');
@@ -54,6 +55,11 @@ export async function startMailServer(env: Env = {}) {
     exchange,
     async signInByEmail(displayName?: string, email = newEmail()) {
       return { ...(await exchange(await proveEmail(email), displayName)), email };
+    },
+    /** Until the test ends, only `skipAhead` moves the clock. */
+    holdClock() {
+      heldAt = Date.now();
+      onTestFinished(() => void (heldAt = null));
     },
     /** Moves the clock on until the test ends. */
     skipAhead(ms: number) {

@@ -34,11 +34,18 @@ test(`${ROUNDS} rounds of kill -9 under writes lose no acknowledged mark and no 
     const acknowledged: string[] = [];
     marked.set(trip.id, acknowledged);
     const killAfter = 15 + Math.floor(random() * 30);
+    const confirmedBefore = confirmed.length;
+    // However the writers' speeds compare, each round has marks and a notice to lose.
+    function killWhenDue() {
+      if (acknowledged.length >= killAfter && confirmed.length > confirmedBefore)
+        void server.stop('SIGKILL');
+    }
 
     async function mark() {
       for (let day; (day = days.pop());) {
         await ana.must('PUT', `/groups/${trip.id}/marks/${day}`, { status: 'maybe' });
-        if (acknowledged.push(day) === killAfter) void server.stop('SIGKILL');
+        acknowledged.push(day);
+        killWhenDue();
       }
     }
     async function confirm() {
@@ -47,6 +54,7 @@ test(`${ROUNDS} rounds of kill -9 under writes lose no acknowledged mark and no 
         const { id, windowStart } = await createTrip(sam, { name }, [ana]);
         await sam.must('POST', `/groups/${id}/confirm`, spanFrom(windowStart, 3));
         confirmed.push(name);
+        killWhenDue();
       }
     }
     await Promise.all([mark(), mark(), confirm(), confirm()].map(untilKilled));

@@ -1,7 +1,7 @@
 import { CLOSE_CODES, spanFrom } from '@tripspan/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { appliedMigrations } from '../../apps/server/src/db/migrate.ts';
-import { startMailServer, tripOf } from '../harness/accounts.ts';
+import { eventually, listenForNotices, startMailServer, tripOf } from '../harness/accounts.ts';
 import { openStream } from '../harness/api.ts';
 import { seedTrip, snapshotOf } from '../harness/seed.ts';
 import { freshEnv, onPostgres, startServer } from '../harness/server.ts';
@@ -41,16 +41,17 @@ test('a change reaches a socket on another node, where it can be read at once', 
 });
 
 test('a notice reaches the other node’s socket, and is mailed once', async () => {
-  const { member, trip, own } = await listeningMember();
+  const { member, trip } = await listeningMember();
+  const heard = await listenForNotices(second, member);
 
   await trip.confirm();
 
-  await own.waitFor(({ type }) => type === 'confirmed');
+  await eventually(heard.types).toContain('confirmed');
   await first.delivered();
   expect(
     first.mailbox.sentTo(member.email).filter(({ subject }) => subject.includes(trip.name)),
   ).toHaveLength(1);
-  expect(own.messages).toHaveLength(1);
+  expect(await heard.drain()).toHaveLength(1);
 });
 
 test.each([
