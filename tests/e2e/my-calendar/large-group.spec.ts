@@ -5,20 +5,20 @@ import { sendMarks } from '../../harness/seed.ts';
 import { button, dayAt } from '../support/screens.ts';
 import { expect, marked, test } from './fixtures.ts';
 
-/** Notes each day of the calendar that React renders, through the hook that its developer tools use. */
+/** Notes each day's tile and button that React renders, through the hook that its developer tools use. */
 function watchRenders() {
   const DID_RENDER = 1;
   // Everyone has days too, which mount in the background at a moment of their own.
   function visit(fiber, inCalendar = false) {
     const before = fiber.alternate;
-    const { day, isTabStop, testID } = fiber.memoizedProps ?? {};
-    if (inCalendar && day && isTabStop !== undefined && (!before || fiber.flags & DID_RENDER))
-      window.renderedDays.push(day);
+    const { day, status, isTabStop, testID } = fiber.memoizedProps ?? {};
+    if (inCalendar && day && status && (!before || fiber.flags & DID_RENDER))
+      window.rendered[isTabStop === undefined ? 'tiles' : 'buttons'].push(day);
     if (before?.child === fiber.child) return;
     for (let child = fiber.child; child; child = child.sibling)
       visit(child, inCalendar || testID === 'months');
   }
-  window.renderedDays = [];
+  window.rendered = { tiles: [], buttons: [] };
   window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
     supportsFiber: true,
     inject: () => 1,
@@ -48,8 +48,9 @@ test('with 50 members and 365 days, 20 quick taps each show at once and render o
   await page.addInitScript(watchRenders);
   await page.reload();
   await expect(dayAt(page, trip.windowEnd)).toBeAttached();
-  const takeRenders = () => page.evaluate(() => window.renderedDays.splice(0));
-  expect(new Set(await takeRenders()).size).toBe(366);
+  const takeRenders = (part) => page.evaluate((part) => window.rendered[part].splice(0), part);
+  expect(new Set(await takeRenders('buttons')).size).toBe(366);
+  expect(new Set(await takeRenders('tiles')).size).toBe(365);
 
   const tapped = days.slice(0, 20);
   const labels = await page.evaluate(async (tapped) => {
@@ -67,5 +68,6 @@ test('with 50 members and 365 days, 20 quick taps each show at once and render o
 
   await button(page, 'Monday 28 February, free').tap();
   await expect.poll(trip.marksOf).toEqual(marked([...tapped, trip.windowEnd]));
-  expect(await takeRenders()).toEqual([...tapped, trip.windowEnd]);
+  for (const part of ['buttons', 'tiles'])
+    expect(await takeRenders(part)).toEqual([...tapped, trip.windowEnd]);
 });

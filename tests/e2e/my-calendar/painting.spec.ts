@@ -32,6 +32,8 @@ async function fingerOn(page) {
       await setTimeout(LONGER_THAN_A_HOLD_MS);
       await send('touchEnd');
     },
+    /** Down and up at once, with any number of fingers. */
+    dab: (...points) => Promise.all([send('touchStart', ...points), send('touchEnd')]),
     async hold(day) {
       await send('touchStart', await centreOf(dayAt(page, day)));
       await expect(dayAt(page, day)).toHaveAccessibleName(/unavailable/);
@@ -106,6 +108,29 @@ test('scrolling and swiping never mark', async ({ createTrip, openCalendar }) =>
   await button(page, 'I’m done').tap();
   await expect.poll(trip.memberNamed).toMatchObject({ answered: true });
   expect(await trip.marksOf()).toEqual({});
+});
+
+test('a pinch marks nothing, and a tap marks once whether or not the list has just moved', async ({
+  createTrip,
+  openCalendar,
+}) => {
+  const trip = await createTrip({ windowEnd: '2027-09-30' });
+  const page = await openCalendar(trip);
+  const finger = await fingerOn(page);
+  const [ninth, eleventh] = await Promise.all(
+    ['2027-03-09', '2027-03-11'].map((day) => centreOf(dayAt(page, day))),
+  );
+  await finger.dab(ninth, eleventh);
+  await finger.dab(eleventh);
+  await page.getByTestId('months').evaluate((list) => {
+    list.scrollTop = 5;
+    return new Promise((scrolled) => list.addEventListener('scroll', scrolled));
+  });
+  await finger.dab(ninth);
+
+  await button(page, 'I’m done').tap();
+  await expect.poll(trip.memberNamed).toMatchObject({ answered: true });
+  expect(await trip.marksOf()).toEqual(marked(['2027-03-09', '2027-03-11']));
 });
 
 test('a mouse drags or shift-clicks, and Escape drops a drag', async ({

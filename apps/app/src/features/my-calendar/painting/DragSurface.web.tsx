@@ -3,6 +3,8 @@ import { HOLD_MS, type Drag, type DragSurfaceProps, type Point } from './drag';
 
 /** How far a pointer may stray and still be holding, or clicking. */
 const SLOP_PX = 8;
+/** A touch this soon after a scroll may only be meant to stop it, which the browser knows best. */
+const AT_REST_AFTER_MS = 300;
 
 const STYLE: CSSProperties = {
   display: 'flex',
@@ -33,6 +35,8 @@ function watchDrags(surface: HTMLElement, drag: () => Drag): () => void {
   let holdTimer: number | undefined;
   let dragging = false;
   let swallowClick = false;
+  let scrolledAtMs = -Infinity;
+  let isPlainTap = false;
 
   function pointOf({ clientX, clientY }: PointerEvent): Point {
     const { left, top } = surface.getBoundingClientRect();
@@ -46,6 +50,7 @@ function watchDrags(surface: HTMLElement, drag: () => Drag): () => void {
 
   function stop(how: 'end' | 'cancel') {
     clearTimeout(holdTimer);
+    isPlainTap &&= how === 'end' && origin !== null;
     origin = null;
     if (dragging) drag()[how]();
     dragging = false;
@@ -56,6 +61,7 @@ function watchDrags(surface: HTMLElement, drag: () => Drag): () => void {
     swallowClick = false;
     if (!event.isPrimary || event.button !== 0) return;
     origin = pointOf(event);
+    isPlainTap = event.timeStamp - scrolledAtMs > AT_REST_AFTER_MS;
     if (event.pointerType !== 'mouse') holdTimer = window.setTimeout(start, HOLD_MS);
   }
 
@@ -67,6 +73,22 @@ function watchDrags(surface: HTMLElement, drag: () => Drag): () => void {
       else stop('cancel');
     }
     if (dragging) drag().move(point);
+  }
+
+  // A finger that stops a moving list is neither holding a day nor tapping it.
+  function onScroll({ target, timeStamp }: Event) {
+    // A list beside the calendar moves no day.
+    if (!surface.contains(target as Node) && !(target as Node).contains(surface)) return;
+    clearTimeout(holdTimer);
+    scrolledAtMs = timeStamp;
+    isPlainTap = false;
+  }
+
+  // Before its own click the browser would act out a mouse, which takes longer than the mark itself.
+  function onTouchEnd(event: TouchEvent) {
+    if (!isPlainTap || !event.cancelable || !(event.target instanceof HTMLButtonElement)) return;
+    event.preventDefault();
+    event.target.click();
   }
 
   function onClick(event: MouseEvent) {
@@ -85,8 +107,8 @@ function watchDrags(surface: HTMLElement, drag: () => Drag): () => void {
   surface.addEventListener('click', onClick, options);
   surface.addEventListener('touchmove', keepFromBrowser, options);
   surface.addEventListener('contextmenu', keepFromBrowser, options);
-  // A finger that stops a moving list is not holding a day.
-  surface.addEventListener('scroll', () => clearTimeout(holdTimer), options);
+  surface.addEventListener('touchend', onTouchEnd, options);
+  window.addEventListener('scroll', onScroll, options);
   window.addEventListener('pointermove', onMove, options);
   window.addEventListener('pointerup', () => stop('end'), options);
   window.addEventListener('pointercancel', () => stop('cancel'), options);
