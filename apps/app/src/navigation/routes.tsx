@@ -3,9 +3,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback, useEffect, useState } from 'react';
 import { useClient, useUser } from '../state/useClient';
 import { useSnapshot } from '../state/useGroup';
+import { GroupRoute } from './GroupRoute';
 import type { RouteParams } from './paths';
 import {
-  GroupRoute,
   InviteScreen,
   JoinScreen,
   ProfileScreen,
@@ -25,7 +25,6 @@ export function TripsRoute({ navigation }: Props<'Trips'>) {
       if (userId) void client.groups.refreshList();
     }, [client, userId]),
   );
-  useEffect(() => GroupRoute.prefetch(), []);
   return (
     <SignedIn>
       <TripsScreen
@@ -89,7 +88,6 @@ export function JoinRoute({ navigation, route }: Props<'Join'>) {
   const user = useUser();
   // Decided once: joining as a guest signs the user in before it is over.
   const [asGuest, setAsGuest] = useState(user === null);
-  useEffect(() => GroupRoute.prefetch(), []);
   const onJoined = (groupId: string) => navigation.replace('Trip', { groupId });
 
   const hasAccount = user !== null && user.authProvider !== 'guest';

@@ -22,14 +22,14 @@ export const JoinScreen = lazyPart(
 export const InviteScreen = lazyPart(
   async () => (await import('../features/join/InviteScreen')).InviteScreen,
 );
-export const GroupRoute = lazyPart(async () => (await import('./GroupRoute')).GroupRoute);
 
 const NEEDED_AT: Record<AppRoute['name'], { prefetch: () => void }[]> = {
   Trips: [TripsScreen],
   NewTrip: [TripFormScreen],
-  Trip: [GroupRoute],
+  // Every visit leads to a trip, so its screen comes with the app.
+  Trip: [],
   EditTrip: [TripFormScreen],
-  Join: [InviteScreen, JoinScreen, GroupRoute],
+  Join: [InviteScreen, JoinScreen],
   Profile: [ProfileScreen],
   AddSignIn: [SignInScreen],
 };

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useEffectEvent, useState, type ComponentType } from 'react';
+import { startTransition, useEffect, useEffectEvent, useState, type ComponentType } from 'react';
 import { Loading } from '../ui/Loading';
 import { showToast } from '../ui/toast';
 import { Broken } from './Broken';
@@ -34,7 +34,8 @@ export function lazyPart<Props extends object>(
     useEffect(() => {
       if (Loaded) return;
       load().then(
-        () => setLoaded(() => fetched),
+        // A hidden tab that arrives late must not hold up a tap.
+        () => startTransition(() => setLoaded(() => fetched)),
         () => giveUp(),
       );
     }, [Loaded, online]);
