@@ -47,6 +47,15 @@ test('signing out sends the queue, and leaves nothing behind in any tab', async 
   expect(other.warnings()).not.toContain('membershipEnded');
 });
 
+test('a tab whose site data was cleared asks for a sign-in, and takes no taps that it cannot send', async () => {
+  const { tab, device, group } = await scenes.member();
+  device.records.clear();
+  device.token = null;
+  tab.tap(group);
+  await eventually(() => tab.state()).toMatchObject({ user: null });
+  expect(tab.state().groups).toEqual({});
+});
+
 test('on a shared phone, the next user gets nothing of one who signed out offline', async () => {
   const { tab, device, elsewhere, group, stored } = await scenes.member();
   const token = device.token;

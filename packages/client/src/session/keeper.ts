@@ -59,6 +59,7 @@ export function createKeeper(context: Context, onSession: (session: Session) => 
       session = createSession(context, user.id, token, {
         onUser: saveUser,
         onUnauthorized: () => void expire(token),
+        onSignedOut: () => void inTurn(follow).catch(() => emit({ type: 'storageFailed' })),
       });
       store.setState({ ...(user.id !== store.getState().user?.id && SIGNED_OUT), user });
       onSession(session);

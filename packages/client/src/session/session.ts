@@ -3,15 +3,18 @@ import type { Context } from '../context.ts';
 import { createJob } from '../job.ts';
 import { keys } from '../keys.ts';
 import { isRefusal, type Api } from '../net/api.ts';
-import { createGroupSync, type GroupSync } from '../sync/group-sync.ts';
+import { createGroupSync, type GroupSync, type SignIn } from '../sync/group-sync.ts';
 import { awaitedVersion } from '../sync/record.ts';
 import type { GroupState } from '../types.ts';
+import { isSignedOut } from './account.ts';
 import { createList } from './list.ts';
 import { createNotices } from './notices.ts';
 
 interface Listeners {
   onUser: (user: User) => Promise<void>;
   onUnauthorized: () => void;
+  /** Storage no longer holds this sign-in. If the browser cleared it, no other tab says so. */
+  onSignedOut: () => void;
 }
 
 /** All that runs for one sign-in. Stopping it leaves the stored records as they are. */
@@ -19,7 +22,7 @@ export function createSession(
   context: Context,
   userId: string,
   token: string,
-  { onUser, onUnauthorized }: Listeners,
+  { onUser, onUnauthorized, onSignedOut }: Listeners,
 ) {
   const { ports, store } = context;
   const syncs = new Map<string, GroupSync>();
@@ -32,7 +35,16 @@ export function createSession(
       if (isRefusal(error, 'unauthorized') && !stopped) onUnauthorized();
       throw error;
     });
-  const signIn = { userId, token, api };
+  const signIn: SignIn = {
+    userId,
+    token,
+    api,
+    isSignedOut: async () => {
+      const signedOut = await isSignedOut(ports.storage, userId);
+      if (signedOut && !stopped) onSignedOut();
+      return signedOut;
+    },
+  };
   const list = createList(context, signIn, {
     awaitedVersion: (groupId) => awaitedVersion(syncs.get(groupId)?.replica.record()),
     recheck: (groupId) => void group(groupId).refresh(),

@@ -4,7 +4,6 @@ import { createJob } from '../job.ts';
 import { keys } from '../keys.ts';
 import { isRefusal, type Api } from '../net/api.ts';
 import { openStream, type Stream } from '../net/stream.ts';
-import { isSignedOut } from '../session/account.ts';
 import type { GroupState } from '../types.ts';
 import {
   nextBatch,
@@ -24,12 +23,13 @@ export interface SignIn {
   userId: string;
   token: string;
   api: Api;
+  isSignedOut: () => Promise<boolean>;
 }
 
 /** Keeps one group's record and the server in step. docs/sync.md argues each step. */
 export function createGroupSync(
   context: Context,
-  { userId, token, api }: SignIn,
+  { userId, token, api, isSignedOut }: SignIn,
   groupId: string,
   publish: (state: GroupState) => void,
 ) {
@@ -56,7 +56,7 @@ export function createGroupSync(
       for (const { acknowledgedAt = 0 } of Object.values(record?.pending ?? {}))
         hear(acknowledgedAt);
     },
-    isSignedOut: () => isSignedOut(ports.storage, userId),
+    isSignedOut,
     onEnded({ snapshot }, lostCount) {
       status = 'gone';
       if (leaving) return;
