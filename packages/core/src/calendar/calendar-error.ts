@@ -6,7 +6,6 @@ const CAUSES = {
   not_calendar: 'The file is not a calendar: it has no BEGIN:VCALENDAR line',
   cut_short: 'The file is cut short: it has no END:VCALENDAR line',
   endless_rule: 'An event repeats too often to be read',
-  impossible_rule: 'An event repeats on a date that does not exist',
   too_many_events: 'The calendar has too many repeating events to be read',
 };
 

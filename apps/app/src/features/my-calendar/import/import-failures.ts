@@ -15,7 +15,6 @@ export function importFailure(error: unknown): MessageDescriptor {
     not_calendar: msg`This is not a calendar. Export yours as an .ics file and choose that.`,
     cut_short: msg`This calendar is cut short. Export or download it again.`,
     endless_rule: msg`The event “${title}” repeats too often to be read. Remove it and export again.`,
-    impossible_rule: msg`The event “${title}” repeats on a date that does not exist. Remove it and export again.`,
     too_many_events: msg`This calendar has too many repeating events. Export one calendar at a time.`,
     unreadable: msg`This file could not be opened. Try choosing it again.`,
     bad_link: msg`This is not a calendar link. It should start with webcal:// or https://.`,
