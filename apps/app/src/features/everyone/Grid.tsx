@@ -82,8 +82,8 @@ export function Grid({ snapshot, picked, width, onPick, onOpenMember }: Props) {
     (y: number) => link('names', () => marks.current?.scrollTo({ y, animated: false })),
     [link],
   );
-  const followMarks = (offset: number) =>
-    link('marks', () => void names.current?.scrollToOffset({ offset, animated: false }));
+  const followMarks = (y: number) =>
+    link('marks', () => names.current?.getNativeScrollRef().scrollTo({ y, animated: false }));
 
   return (
     <>

@@ -25,6 +25,7 @@ const TAP_SLOP = 10;
 /** The drawing under the dates. Screen readers and the keyboard use the names and dates instead. */
 export function Marks({
   ref,
+  members,
   columnBlocks,
   band,
   height,
@@ -37,7 +38,7 @@ export function Marks({
   const { columnWidth, rowHeight } = grid.metrics;
   const [firstBlock, setFirstBlock] = useState(0);
   const blockHeight = BLOCK_ROWS * rowHeight;
-  const blockCount = Math.ceil(grid.members.length / BLOCK_ROWS);
+  const blockCount = Math.ceil(members.length / BLOCK_ROWS);
 
   const touched = useRef({ pageX: 0, pageY: 0 });
   function release({ nativeEvent: { pageX, pageY, locationX } }: GestureResponderEvent) {
@@ -68,7 +69,7 @@ export function Marks({
           touched.current = { pageX, pageY };
         }}
         onResponderRelease={release}
-        style={[styles.surface, { height: grid.members.length * rowHeight }]}
+        style={[styles.surface, { height: members.length * rowHeight }]}
       >
         {band && <View style={[styles.band, band]} />}
         {blocksAround(firstBlock, height, blockHeight, blockCount).flatMap((row) =>
@@ -76,6 +77,7 @@ export function Marks({
             <MarksBlock
               key={`${row} ${column}`}
               {...grid}
+              rows={members.slice(row * BLOCK_ROWS, (row + 1) * BLOCK_ROWS)}
               firstRow={row * BLOCK_ROWS}
               firstColumn={column * BLOCK_COLUMNS}
             />

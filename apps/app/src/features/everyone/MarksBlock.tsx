@@ -1,25 +1,29 @@
 import { daysBetween, statusAt, type CompactMember, type Day } from '@tripspan/core';
 import { memo } from 'react';
+import { shallow } from 'zustand/shallow';
 import { tilePaths, type TileStatus } from '../../trip/status-shapes';
 import { StatusTiles } from '../../trip/StatusTiles';
-import { BLOCK_COLUMNS, BLOCK_ROWS, type GridMetrics } from './grid-metrics';
+import { BLOCK_COLUMNS, type GridMetrics } from './grid-metrics';
 
 interface Props {
-  members: readonly CompactMember[];
+  rows: readonly CompactMember[];
   windowStart: Day;
   firstColumn: number;
   firstRow: number;
   metrics: GridMetrics;
 }
 
+/** A change to one member draws only that member's blocks again. */
+const isSameBlock = ({ rows, ...place }: Props, { rows: nextRows, ...nextPlace }: Props) =>
+  shallow(rows, nextRows) && shallow(place, nextPlace);
+
 export const MarksBlock = memo(function MarksBlock({
-  members,
+  rows,
   windowStart,
   firstColumn,
   firstRow,
   metrics: { columnWidth, rowHeight },
 }: Props) {
-  const rows = members.slice(firstRow, firstRow + BLOCK_ROWS);
   const columns = Math.min(BLOCK_COLUMNS, (rows[0]?.days.length ?? 0) - firstColumn);
 
   const statuses = rows.flatMap(({ days, answered, answeredFor }) => {
@@ -51,4 +55,4 @@ export const MarksBlock = memo(function MarksBlock({
       }}
     />
   );
-});
+}, isSameBlock);
