@@ -36,6 +36,15 @@ describe('codes', () => {
     });
   });
 
+  test.each(['\u202A%s\u202C', '\u200E %s', '%s\u200B', '\uD800%s'])(
+    'invisible marks around a pasted address count for nothing, case %#',
+    async (pattern) => {
+      const email = newEmail();
+      await start(pattern.replace('%s', email));
+      expect((await verify(email, await server.mailbox.codeFor(email))).status).toBe(200);
+    },
+  );
+
   test('asking tells nothing about accounts, makes none, and stores neither address nor code', async () => {
     const known = await server.signInByEmail();
     const email = newEmail();

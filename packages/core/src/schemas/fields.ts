@@ -48,7 +48,13 @@ export const emailCode = tidied(
   'six digits',
 );
 
-export const email = Joi.string().trim().lowercase().max(254).email({ tlds: false });
+export const email = Joi.string()
+  .trim()
+  .lowercase()
+  .max(254)
+  // An address that is copied from a contact or a page often brings invisible marks along.
+  .custom((typed: string) => cleanLine(typed.replace(/\p{Cf}/gu, '')))
+  .email({ tlds: false });
 
 export function line(maxChars: number) {
   const shape = `at most ${maxChars} characters and ${LIMITS.nameBytes} bytes`;
