@@ -100,16 +100,19 @@ test('the one person in the way is told which day to free', async ({
   await expect(button(page, 'Best so far Mon 1 – Wed 3 Mar')).toBeVisible();
 });
 
-test('marks made offline are said to be safe, and go out later', async ({
+test('marks made offline are said to be safe and go out later, and no day moves', async ({
   createTrip,
   openCalendar,
 }) => {
   const trip = await createTrip();
   const page = await openCalendar(trip);
+  const place = await dayAt(page, '2027-03-02').boundingBox();
   await page.context().setOffline(true);
   await dayAt(page, '2027-03-02').tap();
   await dayAt(page, '2027-03-03').tap();
   await expect(page.getByText('2 changes saved here')).toBeVisible();
+  await expect(page.getByText("You're offline")).toBeVisible();
+  expect(await dayAt(page, '2027-03-02').boundingBox()).toEqual(place);
   await page.context().setOffline(false);
   await expect.poll(trip.marksOf).toEqual(marked(['2027-03-02', '2027-03-03']));
 });

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Icon, type Glyph } from './Icon';
 import { Text, type Tone } from './Text';
 import { makeStyles } from './theme';
 import { radius } from './tokens';
@@ -10,11 +11,18 @@ const TONES = {
   warning: 'text',
 } satisfies Record<string, Tone>;
 
-export function Badge({ label, kind = 'soft' }: { label: string; kind?: keyof typeof TONES }) {
+interface Props {
+  label: string;
+  kind?: keyof typeof TONES;
+  icon?: Glyph;
+}
+
+export function Badge({ label, kind = 'soft', icon }: Props) {
   const styles = useStyles();
   return (
     <View style={[styles.badge, styles[kind]]}>
-      <Text variant="captionStrong" tone={TONES[kind]}>
+      {icon && <Icon glyph={icon} tone={TONES[kind]} size={14} />}
+      <Text variant="captionStrong" tone={TONES[kind]} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -23,11 +31,15 @@ export function Badge({ label, kind = 'soft' }: { label: string; kind?: keyof ty
 
 const useStyles = makeStyles((colors) => ({
   badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: 4,
     borderRadius: radius.control,
   },
+  label: { flexShrink: 1 },
   soft: { backgroundColor: colors.free },
   solid: { backgroundColor: colors.accent },
   muted: { backgroundColor: colors.hover },

@@ -70,14 +70,16 @@ function PickedSpan({ ranking: { snapshot }, span: { start, end }, onReview }: P
   const format = useDateFormat();
   const turnout = turnoutOf(snapshot, { start, end });
   const { availableCount, peopleCount } = turnout;
+  const missing = absences(snapshot, turnout, format);
   return (
     <Footer>
       <Stack role="status" style={styles.words}>
         <Text variant="smallStrong">
           {factLine(format.spanWithWeekdays(turnout), `${availableCount}/${peopleCount}`)}
         </Text>
+        {missing && <Text variant="small">{missing}</Text>}
         <Text variant="small" tone="secondary">
-          {factLine(absences(snapshot, turnout, format), doubts(turnout))}
+          {doubts(turnout)}
         </Text>
       </Stack>
       <Button label={t`Review`} onPress={() => onReview({ start, end })} />

@@ -11,6 +11,7 @@ import { turnoutOf, type Turnout } from '../../trip/turnout';
 import { factLine, notAnswered } from '../../trip/turnout-words';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
@@ -45,18 +46,19 @@ export function ConfirmedDates({ groupId, onOpenSpan, onReopen, style }: Props) 
           <Text variant="heading" tone="accent">
             {format.spanWithWeekdays(span)}
           </Text>
-          <Text variant="small" tone="secondary">
-            {factLine(
-              isOver
-                ? plural(availableCount, { one: '# person went', other: '# people went' })
-                : plural(availableCount, { one: '# going', other: '# going' }),
-              notAnswered(turnout.silentCount),
-            )}
-            {' · '}
-            <Text variant="smallStrong" tone="accent">
+          <Inline wrap style={styles.details}>
+            <Text variant="small" tone="secondary" style={styles.words}>
+              {factLine(
+                isOver
+                  ? plural(availableCount, { one: '# person went', other: '# people went' })
+                  : plural(availableCount, { one: '# going', other: '# going' }),
+                notAnswered(turnout.silentCount),
+              )}
+            </Text>
+            <Text variant="smallStrong" tone="accent" style={styles.words}>
               {isOver ? t`Details` : t`Save and share`} ›
             </Text>
-          </Text>
+          </Inline>
         </Touchable>
         {isOwner && (
           <Button kind="pill" label={t`Reopen`} onPress={onReopen} style={styles.reopen} />
@@ -101,6 +103,8 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: 10,
     borderRadius: radius.card,
   },
+  details: { rowGap: 0 },
+  words: { flexShrink: 1 },
   hover: { opacity: 0.85 },
   reopen: { margin: space.s },
 }));

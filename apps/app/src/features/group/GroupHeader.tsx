@@ -4,12 +4,15 @@ import type { Group } from '@tripspan/core';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Platform, StyleSheet } from 'react-native';
 import { useAction } from '../../state/useAction';
+import { useOnline } from '../../state/useClient';
 import { useSnapshot } from '../../state/useGroup';
 import { invitationText, share } from '../../trip/sharing';
 import { StatusBadge } from '../../trip/StatusBadge';
 import { factLine } from '../../trip/turnout-words';
+import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Inline, Stack } from '../../ui/Stack';
@@ -35,6 +38,7 @@ export function GroupHeader({ groupId, onBack, onInvite, onMenu }: Props) {
   const memberCount = useSnapshot(groupId, ({ members }) => members.length) ?? 0;
   const answeredCount =
     useSnapshot(groupId, ({ members }) => members.filter(({ answered }) => answered).length) ?? 0;
+  const online = useOnline();
   const isWide = useIsWide();
   const isRoomy = !useIsNarrow();
   if (!group) return null;
@@ -62,13 +66,21 @@ export function GroupHeader({ groupId, onBack, onInvite, onMenu }: Props) {
       </Inline>
       <Inline wrap style={[styles.summary, isRoomy && styles.underTitle]}>
         <StatusBadge status={status} />
-        <Text variant="caption" tone="secondary" style={styles.facts}>
-          {factLine(
-            plural(tripLength, { one: '# day', other: '# days' }),
-            t`at least ${minHeadcount}`,
-            t`${answeredCount} of ${memberCount} answered`,
+        <Stack style={styles.facts}>
+          <Text variant="caption" tone="secondary" style={!online && styles.unseen}>
+            {factLine(
+              plural(tripLength, { one: '# day', other: '# days' }),
+              t`at least ${minHeadcount}`,
+              t`${answeredCount} of ${memberCount} answered`,
+            )}
+          </Text>
+          {/* Over the facts, since a banner that came and went would move the days under a finger. */}
+          {!online && (
+            <Inline role="status" style={StyleSheet.absoluteFill}>
+              <Badge kind="warning" icon={WifiOff} label={t`You're offline`} />
+            </Inline>
           )}
-        </Text>
+        </Stack>
       </Inline>
     </Stack>
   );
@@ -100,4 +112,5 @@ const styles = StyleSheet.create({
   summary: { paddingLeft: space.m, paddingRight: space.xs, rowGap: 2 },
   underTitle: { paddingLeft: TOUCH_TARGET },
   facts: { flexGrow: 1, flexShrink: 1, flexBasis: typefaces.scaled(170) },
+  unseen: { opacity: 0 },
 });

@@ -4,7 +4,6 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { OfflineBanner } from '../../state/OfflineBanner';
 import { useUser } from '../../state/useClient';
 import { useSnapshot } from '../../state/useGroup';
 import { Banner } from '../../ui/Banner';
@@ -25,7 +24,6 @@ export function GroupNotices({ groupId, onOpenSpan, onReopen, ...actions }: Prop
   const isConfirmed = group && confirmedSpanOf(group);
   return (
     <>
-      <OfflineBanner style={styles.notice} />
       {isConfirmed && (
         <ConfirmedDates {...{ groupId, onOpenSpan, onReopen }} style={styles.notice} />
       )}

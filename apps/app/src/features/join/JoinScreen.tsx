@@ -11,6 +11,7 @@ import { FieldNote } from '../../ui/FieldNote';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
+import { useIsWide } from '../../ui/useIsWide';
 import { DeadInvite, InviteCard } from './InviteCard';
 import { inviteIn } from './typed-invite';
 import { useInvitePreview } from './useInvitePreview';
@@ -65,7 +66,7 @@ function ByCode({ code, onJoined, onBack }: Omit<Required<Props>, 'secret'>) {
 
   return (
     <Screen header={<Header title={t`Join a trip`} onBack={onBack} />}>
-      <OfflineBanner brief />
+      <OfflineBanner />
       <TextField
         code
         autoFocus
@@ -90,6 +91,7 @@ function ByCode({ code, onJoined, onBack }: Omit<Required<Props>, 'secret'>) {
 function ByLink({ code, secret, onJoined, onBack }: Required<Props>) {
   const { t } = useLingui();
   const client = useClient();
+  const isWide = useIsWide();
   const name = useUser()?.displayName ?? '';
   const join = useJoin(onJoined);
   const { preview, isDead } = useInvitePreview(code, secret);
@@ -112,9 +114,9 @@ function ByLink({ code, secret, onJoined, onBack }: Required<Props>) {
     );
   }
   return (
-    <Screen>
+    <Screen centered={isWide}>
       <InviteCard preview={preview} />
-      <OfflineBanner brief />
+      <OfflineBanner />
       <FieldNote error={join.refusal} />
       <Button
         label={t`Join as ${name}`}

@@ -54,7 +54,7 @@ export function ProfileScreen({ onBack, onAddSignIn }: Props) {
 
   return (
     <Screen header={<Header title={t`Profile`} onBack={onBack} />}>
-      <OfflineBanner brief />
+      <OfflineBanner />
       <Card style={{ gap: space.l }}>
         <Inline gap="m">
           <Avatar initial={initialOf(name)} size={48} />

@@ -49,7 +49,7 @@ export function SignInScreen({ onBack }: { onBack?: () => void }) {
             {t`Your trips and marks come with you, also if you already have an account. You can then use any device, and start trips of your own.`}
           </Text>
         )}
-        <OfflineBanner brief />
+        <OfflineBanner />
         <Providers />
         <TextField
           label={t`Email`}

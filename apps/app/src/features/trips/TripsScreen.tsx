@@ -76,7 +76,7 @@ export function TripsScreen({ onOpen, onCreate, onJoin, onProfile, onAddSignIn }
           />
         </Touchable>
       </Header>
-      <OfflineBanner brief style={styles.banner} />
+      <OfflineBanner style={styles.banner} />
       {online && groups && status === 'failed' && (
         <Banner
           kind="warning"

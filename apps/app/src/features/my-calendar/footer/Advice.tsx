@@ -39,6 +39,9 @@ export function Advice({ groupId, markable }: Props) {
     return <Strip icon={CloudUpload} text={text} />;
   }
 
+  if (!online)
+    return <Strip icon={CloudUpload} text={t`Days that you mark are sent when you’re back.`} />;
+
   const added = answeredFor && !isAnswered ? spansOutside(markable, answeredFor) : [];
   if (added.length > 0) {
     const dates = added.map((span) => format.span(span)).join(', ');
