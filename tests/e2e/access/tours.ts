@@ -5,7 +5,7 @@ import type { Mailbox } from '../../harness/mailbox.ts';
 import { createTrip } from '../../harness/seed.ts';
 import { newAddress } from '../account/steps.ts';
 import { expect, type Device } from '../support/fixtures.ts';
-import { button, dayAt, openTab } from '../support/screens.ts';
+import { button, dayAt, dismissToast, openTab } from '../support/screens.ts';
 import { fromMenu, sheet, skiWeek } from '../trip/ski-week.ts';
 
 interface Guide {
@@ -168,7 +168,7 @@ async function marking(guide: Guide) {
   await button(page, /^Mark \d/).click();
   await button(page, 'Undo').waitFor();
   await inspect(page, 'Undo');
-  await button(page, 'Dismiss').click();
+  await dismissToast(page);
 
   await quickFill('I can only do these days');
   await button(page, 'Cancel').waitFor();

@@ -14,6 +14,13 @@ export async function openTab(page: Page, name: 'My calendar' | 'Best dates' | '
   return page.getByRole('tabpanel', { name });
 }
 
+/** Clears a toast out of the way. On a busy machine it may have gone by itself. */
+export async function dismissToast(page: Page): Promise<void> {
+  const dismiss = button(page, 'Dismiss');
+  await dismiss.evaluateAll((found: HTMLElement[]) => found.forEach((one) => one.click()));
+  await dismiss.waitFor({ state: 'detached' });
+}
+
 /** Picks a day in an open date picker, turning its months forward as far as needed. */
 export async function pickDay(page: Page, day: string): Promise<void> {
   const picker = page.getByRole('dialog');

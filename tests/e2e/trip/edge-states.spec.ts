@@ -1,5 +1,6 @@
+import { addDays, weekdayOf, windowOf } from '@tripspan/core';
 import { signIn } from '../../harness/api.ts';
-import { daysFromNow, seedTrip } from '../../harness/seed.ts';
+import { seedTrip } from '../../harness/seed.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { button, openTab } from '../support/screens.ts';
 
@@ -29,7 +30,7 @@ test('after the window widens, only spans with new days count people as silent',
   server,
 }) => {
   const { owner, path, group } = await seedTrip(server.url, { days: 3, answered: 2 });
-  await owner.must('PATCH', path, { windowEnd: daysFromNow(10) });
+  await owner.must('PATCH', path, { windowEnd: addDays(group.windowEnd, 1) });
   const rows = (
     await openTab(await open(`/trips/${group.id}`, { as: owner }), 'Best dates')
   ).getByTestId('span-row');
@@ -41,13 +42,9 @@ test('a confirmed trip with no other span left shows its dates, and who never an
   open,
   server,
 }) => {
-  const settings = { windowStart: daysFromNow(7), windowEnd: daysFromNow(9) };
-  const { owner, path, group } = await seedTrip(server.url, { answered: 1, settings });
-  await owner.must('POST', `${path}/confirm`, {
-    start: settings.windowStart,
-    end: settings.windowEnd,
-  });
-  const otherWeekday = new Date(daysFromNow(8)).getUTCDay() || 7;
+  const { owner, path, group } = await seedTrip(server.url, { days: 3, answered: 1 });
+  await owner.must('POST', `${path}/confirm`, windowOf(group));
+  const otherWeekday = weekdayOf(group.windowEnd);
   await owner.must('PATCH', path, { startWeekdays: [otherWeekday] });
 
   const page = await open(`/trips/${group.id}`, { as: owner });

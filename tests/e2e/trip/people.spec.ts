@@ -1,7 +1,7 @@
 import { signIn } from '../../harness/api.ts';
 import { createTrip } from '../../harness/seed.ts';
 import { expect, test } from '../support/fixtures.ts';
-import { button, openTab } from '../support/screens.ts';
+import { button, dismissToast, openTab } from '../support/screens.ts';
 import { fromMenu, sheet, skiWeek, spanRow, TODAY } from './ski-week.ts';
 
 test.use({ startsAt: TODAY });
@@ -127,7 +127,7 @@ test('an owner who is alone is asked to invite, and controls the link', async ({
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toContain(`${group.inviteLink}\nOr enter the code ${group.inviteCode}`);
-  await button(page, 'Dismiss').click();
+  await dismissToast(page);
 
   await page.getByRole('switch', { name: /Allow guests/ }).click();
   await expect(page.getByRole('switch')).not.toBeChecked();
