@@ -180,6 +180,29 @@ test('"I can only do these days" crosses out the rest, once saved', async ({
   expect(batches).toHaveLength(1);
 });
 
+test('picked days and the place in the list outlast a turned tablet and an edit', async ({
+  createTrip,
+  openCalendar,
+}) => {
+  const trip = await createTrip({ windowEnd: '2027-09-29' });
+  const page = await openCalendar(trip, { viewport: { width: 820, height: 1180 } });
+  await quickFill(page, 'I can only do these days');
+  const day = dayAt(page, '2027-06-15');
+  await day.evaluate((element) => element.scrollIntoView());
+  await day.tap();
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect(page.getByRole('tab')).toHaveCount(2);
+  await expect(button(page, 'Save 1 day')).toBeVisible();
+  await expect(day).toBeInViewport();
+
+  await trip.owner.must('PATCH', `/groups/${trip.id}`, { windowEnd: '2027-09-30' });
+  await expect(dayAt(page, '2027-09-30')).toBeEnabled();
+  await button(page, 'Save 1 day').tap();
+  const all = daysOf({ start: trip.windowStart, end: '2027-09-30' });
+  await expect.poll(trip.marksOf).toEqual(marked(all.filter((other) => other !== '2027-06-15')));
+});
+
 test('months and weekdays are filled, and Clear all can be undone', async ({
   createTrip,
   openCalendar,

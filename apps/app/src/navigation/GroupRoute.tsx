@@ -5,6 +5,7 @@ import { GroupNotices } from '../features/group/GroupNotices';
 import { GroupScreen } from '../features/group/GroupScreen';
 import { GroupTabs } from '../features/group/GroupTabs';
 import type { Tab } from '../features/group/tabs';
+import { createCalendarMemory } from '../features/my-calendar/calendar-memory';
 import { MyCalendar } from '../features/my-calendar/MyCalendar';
 import { useGroup, useSnapshot } from '../state/useGroup';
 import {
@@ -64,6 +65,7 @@ const Tabs = memo(function Tabs({
 }: Pick<Props, 'groupId' | 'onEdit'> & { open: Open }) {
   usePrefetchedParts();
   const [tab, setTab] = useState<Tab>('calendar');
+  const [memory] = useState(createCalendarMemory);
   const { onNudge, ...calendarActions } = useMemo(
     () => ({
       onNudge: () => open('nudge'),
@@ -77,7 +79,8 @@ const Tabs = memo(function Tabs({
       current={tab}
       onChange={setTab}
       renderTab={(key, width) => {
-        if (key === 'calendar') return <Calendar {...{ groupId, width }} {...calendarActions} />;
+        if (key === 'calendar')
+          return <Calendar {...{ groupId, width, memory }} {...calendarActions} />;
         if (key === 'everyone') return <Everyone {...{ groupId, width }} onOpenSpan={open} />;
         return <BestDates {...{ groupId, width, onNudge, onEdit }} onOpenSpan={open} />;
       }}

@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { Inline } from '../../ui/Stack';
 import { space, TOUCH_TARGET } from '../../ui/tokens';
 import { typefaces } from '../../ui/typefaces';
+import type { CalendarMemory } from './calendar-memory';
 import { CalendarFooter } from './footer/CalendarFooter';
 import { CalendarGrid } from './grid/CalendarGrid';
 import { RibbonContext } from './grid/MonthRibbon';
@@ -22,6 +23,7 @@ const QuickFill = lazyPart(async () => (await import('./quick-fill/QuickFill')).
 interface Props {
   groupId: string;
   width: number;
+  memory: CalendarMemory;
   onOpenParty: () => void;
   /** A tap on the best dates in the footer. */
   onOpenBest: () => void;
@@ -36,11 +38,12 @@ export function MyCalendar(props: Props) {
   return window && <Pane {...props} window={window} />;
 }
 
-function Pane({ groupId, window, width, onOpenParty, onOpenBest }: Props & { window: Span }) {
+function Pane(props: Props & { window: Span }) {
+  const { groupId, window, width, memory, onOpenParty, onOpenBest } = props;
   const { t } = useLingui();
   const today = useToday();
   const markable = useMemo(() => markableSpan(window, today), [window, today]);
-  const brush = useBrush(groupId, markable);
+  const brush = useBrush(groupId, markable, memory.brushStore);
   const [isFilling, setFilling] = useState(false);
 
   return (
@@ -58,7 +61,7 @@ function Pane({ groupId, window, width, onOpenParty, onOpenBest }: Props & { win
           )}
         </Inline>
         <WithRibbon groupId={groupId}>
-          <CalendarGrid {...{ groupId, window, width, markable, brush }} />
+          <CalendarGrid {...{ groupId, window, width, markable, brush, memory }} />
         </WithRibbon>
         <CalendarFooter {...{ groupId, markable, brush, onOpenBest }} />
       </ScrollView>

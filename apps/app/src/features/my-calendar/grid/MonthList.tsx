@@ -6,21 +6,23 @@ import { usePreferences } from '../../../state/usePreferences';
 import { useDateFormat } from '../../../trip/dates/useDateFormat';
 import { useHolidays } from '../../../trip/dates/useHolidays';
 import { useTabStop } from '../../../trip/month-grid/useTabStop';
+import type { CalendarMemory } from '../calendar-memory';
 import { HolidayCredit } from '../holidays/HolidayCredit';
 import { ownMember } from '../own-marks';
 import { DragSurface } from '../painting/DragSurface';
 import { useDragToPaint } from '../painting/useDragToPaint';
 import { CalendarContext, type Calendar } from './calendar-context';
-import { layOut, monthIndexAt } from './layout';
+import { layOut, monthIndexAt, placeAt, topOf } from './layout';
 import { Month } from './Month';
 import { useMountedMonths } from './useMountedMonths';
 
 interface Props extends Omit<Calendar, 'gridId' | 'answeredFor' | 'format'> {
   height: number;
+  memory: CalendarMemory;
 }
 
 /** The window's months, opened at the first that is not past. */
-export function MonthList({ groupId, window, markable, metrics, brush, height }: Props) {
+export function MonthList({ groupId, window, markable, metrics, brush, height, memory }: Props) {
   const { weekStart } = usePreferences();
   const format = useDateFormat();
   const holidays = useHolidays(window);
@@ -32,7 +34,9 @@ export function MonthList({ groupId, window, markable, metrics, brush, height }:
   const indexOf = (day: string) => layout.months.findIndex(({ span }) => spanHas(span, day));
 
   const reachable = markable ?? window;
-  const [openingTop] = useState(layout.months[indexOf(reachable.start)]!.top);
+  const [openingTop] = useState(() =>
+    topOf(layout, memory.place() ?? { month: reachable.start, share: 0 }),
+  );
   const { isMounted, mount } = useMountedMonths(layout.months.length, [
     monthIndexAt(layout, openingTop),
     monthIndexAt(layout, openingTop + height),
@@ -73,6 +77,7 @@ export function MonthList({ groupId, window, markable, metrics, brush, height }:
           scrollEventThrottle={16}
           onScroll={({ nativeEvent: { contentOffset } }) => {
             scrollTop.current = contentOffset.y;
+            memory.keepPlace(placeAt(layout, contentOffset.y));
             mount(monthIndexAt(layout, contentOffset.y));
             mount(monthIndexAt(layout, contentOffset.y + height));
           }}

@@ -86,6 +86,23 @@ export function monthIndexAt({ months }: Layout, y: number): number {
   return Math.max(0, months.filter(({ top }) => top <= y).length - 1);
 }
 
+/** A point of the list that is the same at any size: a month, and how far down it. */
+export interface Place {
+  month: Day;
+  share: number;
+}
+
+export function placeAt(layout: Layout, y: number): Place {
+  const { span, top, height } = layout.months[monthIndexAt(layout, y)]!;
+  return { month: span.start, share: (y - top) / height };
+}
+
+/** A month that has left the window gives the list's start. */
+export function topOf({ months }: Layout, { month, share }: Place): number {
+  const found = months.find(({ span }) => spanHas(span, month));
+  return found ? found.top + share * found.height : 0;
+}
+
 /** The day at a point of the scrolled content or, on a heading or a blank, the nearest one. */
 export function dayAt(layout: Layout, x: number, y: number): { day: Day; isExact: boolean } {
   const { margin, cellWidth, rowHeight, headingHeight } = layout.metrics;

@@ -49,11 +49,12 @@ export function previewOf(state: BrushState, day: Day): DayStatus | null {
   return state.onlyDays.has(day) ? 'free' : 'unavailable';
 }
 
+export const createBrushStore = () => createStore<BrushState>(() => AT_REST);
+
 export type Brush = ReturnType<typeof createBrush>;
 
 /** Turns taps and drags on days into marks. It knows nothing of pointers or of React. */
-export function createBrush(canvas: Canvas) {
-  const store = createStore<BrushState>(() => AT_REST);
+export function createBrush(canvas: Canvas, store = createBrushStore()) {
   const { getState, setState } = store;
   const { markable } = canvas;
   let lastTapped: Day | null = null;

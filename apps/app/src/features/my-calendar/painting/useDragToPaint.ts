@@ -48,9 +48,10 @@ export function useDragToPaint(brush: Brush, layout: Layout, viewport: Viewport)
 
   useEffect(
     () => () => {
+      if (pointer.current) brush.dropStroke();
       pointer.current = null;
     },
-    [],
+    [brush],
   );
 
   function finish(action: () => void) {
