@@ -74,8 +74,10 @@ test('an answer can be taken back, and a wider window asks about its new days', 
   const page = await openCalendar(trip);
   await button(page, 'I’m done').tap();
   await expect.poll(trip.memberNamed).toMatchObject({ answered: true });
+  await page.clock.fastForward(1000);
   await button(page, /^Answered/).tap();
   await expect.poll(trip.memberNamed).toMatchObject({ answered: false });
+  await page.clock.fastForward(1000);
   await button(page, 'I’m done').tap();
   await expect.poll(trip.memberNamed).toMatchObject({ answered: true });
 
@@ -142,6 +144,10 @@ test('the grid is one tab stop, and keys reach and mark any day', async ({
   await expect(button(page, /^Best so far/)).toBeFocused();
   await page.keyboard.press('Shift+Tab');
   await expect(dayAt(page, '2027-04-09')).toBeFocused();
+
+  await dayAt(page, '2027-03-03').click();
+  await page.keyboard.press('Tab');
+  await expect(button(page, /^Best so far/)).toBeFocused();
 });
 
 test('holidays of a chosen region show on their days, and stay chosen', async ({

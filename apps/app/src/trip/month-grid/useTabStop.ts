@@ -29,7 +29,10 @@ export function useTabStop({ initial, within, weekStart, onMove }: Options) {
   function onKeyDown(event: KeyboardEvent) {
     const { id } = event.target as Element;
     if (!id?.startsWith(gridId) || event.altKey || event.metaKey) return;
-    const next = dayAfterKey(id.slice(gridId.length), event.key, weekStart);
+    const day = id.slice(gridId.length);
+    // A click moves the focus but not the tab stop, to which Tab would otherwise jump back.
+    if (event.key === 'Tab') return setMoved(day);
+    const next = dayAfterKey(day, event.key, weekStart);
     if (!next) return;
     event.preventDefault();
     const to = nearestDayIn(within, next);
