@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
 import {
@@ -14,6 +15,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
+import { SecondTapShield } from './SecondTapShield';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 import { makeStyles } from './theme';
@@ -39,12 +41,14 @@ export function Sheet({ title, subtitle, onClose, footer, scroll = true, childre
   const insets = useSafeAreaInsets();
   const floating = useWindowDimensions().width > COLUMN_WIDTH + 2 * space.xl;
   const visible = useTurnToShow();
+  // A modal would stay in front of a screen that covers its own.
+  const isOnTop = useIsFocused();
   const translateY = useRise(visible);
   const paddingBottom = space.l + (footer ? 0 : insets.bottom);
   return (
     <Modal
       transparent
-      visible={visible}
+      visible={visible && isOnTop}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
@@ -65,6 +69,7 @@ export function Sheet({ title, subtitle, onClose, footer, scroll = true, childre
             onStartShouldSetResponder={() => true}
             onResponderRelease={onClose}
           />
+          <SecondTapShield />
           <Animated.View
             style={[
               styles.sheet,
@@ -98,7 +103,12 @@ export function Sheet({ title, subtitle, onClose, footer, scroll = true, childre
             ) : (
               <Stack grow>{children}</Stack>
             )}
-            {footer && <Footer>{footer}</Footer>}
+            {footer && (
+              <View>
+                <Footer>{footer}</Footer>
+                <SecondTapShield />
+              </View>
+            )}
           </Animated.View>
         </View>
       </KeyboardAvoidingView>

@@ -61,6 +61,7 @@ export const radius = { tile: 10, control: 14, card: 18, sheet: 24, pill: 999 } 
 
 export const TOUCH_TARGET = 44;
 export const MOTION_MS = 120;
+export const DOUBLE_TAP_MS = 350;
 
 /** The widest that a column of forms, and a whole screen, may grow. */
 export const COLUMN_WIDTH = 560;

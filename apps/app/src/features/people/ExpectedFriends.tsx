@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { cleanLine, initialOf, splitNames, type Group } from '@tripspan/core';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAction } from '../../state/useAction';
 import { useClient } from '../../state/useClient';
@@ -12,10 +11,16 @@ import { Row, RowGroup } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 
-export function ExpectedFriends({ group, canEdit }: { group: Group; canEdit: boolean }) {
+interface Props {
+  group: Group;
+  canEdit: boolean;
+  typed: string;
+  setTyped: (typed: string) => void;
+}
+
+export function ExpectedFriends({ group, canEdit, typed, setTyped }: Props) {
   const { t } = useLingui();
   const client = useClient();
-  const [typed, setTyped] = useState('');
   const { id, expectedNames } = group;
 
   const add = useAction(

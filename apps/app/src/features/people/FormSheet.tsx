@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../ui/Button';
-import { DiscardDialog } from '../../ui/DiscardDialog';
 import { Sheet } from '../../ui/Sheet';
+import { useDiscardQuestion } from '../../ui/useDiscardQuestion';
 
 interface Props {
   title: string;
@@ -16,13 +16,12 @@ interface Props {
 }
 
 export function FormSheet({ submitLabel, pending, hasDraft, onSubmit, onClose, ...sheet }: Props) {
-  const [isAsking, setAsking] = useState(false);
-  return isAsking ? (
-    <DiscardDialog onDiscard={onClose} onKeep={() => setAsking(false)} />
-  ) : (
+  const { question, askBefore } = useDiscardQuestion(hasDraft);
+  if (question) return question;
+  return (
     <Sheet
       {...sheet}
-      onClose={hasDraft ? () => setAsking(true) : onClose}
+      onClose={() => askBefore(onClose)}
       footer={<Button grow label={submitLabel} pending={pending} onPress={onSubmit} />}
     />
   );

@@ -13,6 +13,7 @@ import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Row, RowGroup } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
+import { useDiscardQuestion } from '../../ui/useDiscardQuestion';
 import { ExpectedFriends } from './ExpectedFriends';
 import { MemberSheet } from './MemberSheet';
 
@@ -26,10 +27,13 @@ export function PeopleSheet({ snapshot, onClose, onInvite }: Props) {
   const { t } = useLingui();
   const { me, isOwner } = useMembership(snapshot);
   const [openId, setOpenId] = useState<string | null>(null);
+  const [typed, setTyped] = useState('');
+  const { question, askBefore } = useDiscardQuestion(typed.trim() !== '');
   const { members, group } = snapshot;
   const peopleCount = countPeople(members);
   const isFull = members.length >= LIMITS.members;
 
+  if (question) return question;
   const open = members.find(({ userId }) => userId === openId);
   if (open)
     return <MemberSheet snapshot={snapshot} member={open} onClose={() => setOpenId(null)} />;
@@ -42,7 +46,7 @@ export function PeopleSheet({ snapshot, onClose, onInvite }: Props) {
         peopleCount > members.length && plural(peopleCount, { one: '# person', other: '# people' }),
         isFull && t`This trip is full`,
       )}
-      onClose={onClose}
+      onClose={() => askBefore(onClose)}
       footer={
         !isFull && (
           <Button
@@ -50,7 +54,7 @@ export function PeopleSheet({ snapshot, onClose, onInvite }: Props) {
             kind="secondary"
             icon={UserPlus}
             label={t`Invite friends`}
-            onPress={onInvite}
+            onPress={() => askBefore(onInvite)}
           />
         )
       }
@@ -72,7 +76,7 @@ export function PeopleSheet({ snapshot, onClose, onInvite }: Props) {
           />
         ))}
       </RowGroup>
-      <ExpectedFriends group={group} canEdit={isOwner} />
+      <ExpectedFriends {...{ group, typed, setTyped }} canEdit={isOwner} />
     </Sheet>
   );
 }

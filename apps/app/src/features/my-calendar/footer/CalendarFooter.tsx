@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Span } from '@tripspan/core';
 import Check from 'lucide-react-native/icons/check';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { haptics } from '../../../platform/haptics';
@@ -8,6 +9,7 @@ import { useClient, useClientState } from '../../../state/useClient';
 import { Button } from '../../../ui/Button';
 import { Footer } from '../../../ui/Footer';
 import { hideToast, showToast } from '../../../ui/toast';
+import { DOUBLE_TAP_MS } from '../../../ui/tokens';
 import { ownMember } from '../own-marks';
 import type { Brush } from '../painting/brush';
 import { Advice } from './Advice';
@@ -28,10 +30,13 @@ export function CalendarFooter({ groupId, markable, brush, onOpenBest }: Props) 
   const isAnswered = useClientState((state) => ownMember(state, groupId)?.answered ?? false);
   const isPickingRange = useStore(brush.store, ({ pickingRange }) => pickingRange);
   const isPickingDays = useStore(brush.store, ({ onlyDays }) => onlyDays !== null);
+  const toggledAtMs = useRef(0);
   if (isPickingRange) return <RangeFooter brush={brush} />;
   if (isPickingDays) return <OnlyDaysFooter brush={brush} />;
 
   function toggleAnswer() {
+    if (Math.abs(Date.now() - toggledAtMs.current) < DOUBLE_TAP_MS) return;
+    toggledAtMs.current = Date.now();
     marks.setAnswered(groupId, !isAnswered);
     if (isAnswered) return hideToast();
     haptics.success();
