@@ -1,6 +1,6 @@
 import { addDays, weekdayOf, windowOf } from '@tripspan/core';
 import { signIn } from '../../harness/api.ts';
-import { seedTrip } from '../../harness/seed.ts';
+import { seedTrip, windowOfDays } from '../../harness/seed.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { button, openTab } from '../support/screens.ts';
 
@@ -50,4 +50,20 @@ test('a confirmed trip with no other span left shows its dates, and who never an
   const page = await open(`/trips/${group.id}`, { as: owner });
   await expect(button(page, /2 going · 1 not answered/)).toBeVisible();
   await expect((await openTab(page, 'Best dates')).getByTestId('span-row')).toHaveCount(1);
+});
+
+test('a span that an edit leaves outside the window no longer says who can go', async ({
+  open,
+  server,
+}) => {
+  const { owner, path, group } = await seedTrip(server.url);
+  const page = await open(`/trips/${group.id}`, { as: owner });
+  await (await openTab(page, 'Best dates')).getByTestId('span-row').first().click();
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toContainText('2 of 2 can go');
+
+  await owner.must('PATCH', path, windowOfDays(10, addDays(group.windowEnd, 1)));
+  await expect(sheet).toContainText('outside the trip’s window');
+  await expect(sheet).not.toContainText('can go');
+  await expect(button(sheet, 'Confirm')).toHaveCount(0);
 });

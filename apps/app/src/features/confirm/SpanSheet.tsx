@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { confirmedSpanOf, windowOf, type Snapshot, type Span } from '@tripspan/core';
+import { confirmedSpanOf, spanCovers, windowOf, type Snapshot, type Span } from '@tripspan/core';
 import { useWindowDimensions } from 'react-native';
 import { useDateFormat } from '../../trip/dates/useDateFormat';
 import { useHolidays } from '../../trip/dates/useHolidays';
@@ -35,6 +35,15 @@ export function SpanSheet({ snapshot, span, onClose }: Props) {
   const isConfirmed = confirmed?.start === span.start && confirmed.end === span.end;
   const { availableCount, peopleCount } = turnout;
   const { minHeadcount } = snapshot.group;
+
+  // An edit can move the window away from an open sheet, and nobody's marks are known outside it.
+  if (!spanCovers(windowOf(snapshot.group), span)) {
+    return (
+      <Sheet title={format.spanWithWeekdays(span)} onClose={onClose}>
+        <Verdict snapshot={snapshot} turnout={turnout} />
+      </Sheet>
+    );
+  }
 
   return (
     <Sheet
