@@ -37,7 +37,13 @@ interface Props {
   onOpenMember: (userId: string) => void;
 }
 
+type Scroller = ComponentRef<typeof ScrollView>;
+
 const SCROLLBAR_ROOM = 16;
+
+// The list's own type for this names a class that React Native does not export.
+const scrollerOf = (list: LegendListRef | null) =>
+  list?.getNativeScrollRef() as Scroller | undefined;
 
 /**
  * Dates and marks share one sideways scroller, so they cannot drift apart. The names stand beside
@@ -76,14 +82,14 @@ export function Grid({ snapshot, picked, width, onPick, onOpenMember }: Props) {
   const [bodyHeight, setBodyHeight] = useState<number>();
 
   const names = useRef<LegendListRef>(null);
-  const marks = useRef<ComponentRef<typeof ScrollView>>(null);
+  const marks = useRef<Scroller>(null);
   const link = useLinkedScroll();
   const followNames = useCallback(
     (y: number) => link('names', () => marks.current?.scrollTo({ y, animated: false })),
     [link],
   );
   const followMarks = (y: number) =>
-    link('marks', () => names.current?.getNativeScrollRef().scrollTo({ y, animated: false }));
+    link('marks', () => scrollerOf(names.current)?.scrollTo({ y, animated: false }));
 
   return (
     <>
