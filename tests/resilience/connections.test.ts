@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { POOL_SIZE } from '../../apps/server/src/db/postgres.ts';
 import { createRequestLimit } from '../../apps/server/src/limits/requests.ts';
 import { eventually } from '../harness/accounts.ts';
 import { openStream, send, signIn } from '../harness/api.ts';
@@ -56,6 +57,11 @@ async function startRelay(databaseUrl: string) {
   return { url: url.href, fallSilent: () => sockets.forEach((socket) => socket.unpipe()) };
 }
 
+/** Otherwise background work decides which of the pool's connections a request gets. */
+async function onOneConnection(db, work, others = POOL_SIZE - 1) {
+  return others ? db.connection().execute(() => onOneConnection(db, work, others - 1)) : work();
+}
+
 if (onPostgres) {
   describe('PostgreSQL', () => {
     test('connections that fall silent give 503, and are replaced', async () => {
@@ -96,14 +102,13 @@ if (onPostgres) {
       const { owner, group, path } = await seedTrip(server.url);
       const mark = async () =>
         (await owner.call('PUT', `${path}/marks/${group.windowStart}`, { status: 'maybe' })).status;
-      await mark();
 
-      await sql`alter table groups add column later text`.execute(await databaseOf(server.env));
-      // Each of the pool's ten connections may refuse once.
-      const statuses = [];
-      while (statuses.length < 11) statuses.push(await mark());
-      expect(new Set(statuses)).toEqual(new Set([503, 200]));
-      expect(statuses.at(-1)).toBe(200);
+      await onOneConnection(server.context.db, async () => {
+        expect(await mark()).toBe(200);
+        await sql`alter table groups add column later text`.execute(await databaseOf(server.env));
+        // The connection that prepared the old statement refuses once, and is replaced.
+        expect([await mark(), await mark(), await mark()]).toEqual([503, 200, 200]);
+      });
     });
 
     test("a server starts beside another schema's migrations", async () => {

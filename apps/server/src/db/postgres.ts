@@ -3,7 +3,7 @@ import pg from 'pg';
 import { withKeptStatements } from './postgres-statements.ts';
 import type { Database } from './tables/index.ts';
 
-const POOL_SIZE = 10;
+export const POOL_SIZE = 10;
 /** After a failover, connections to the old database stay silent for a quarter of an hour. */
 const ANSWER_WITHIN_MS = 15_000;
 
