@@ -15,8 +15,6 @@ export default {
         // Run as programs.
         'dependency-cruiser',
         'hermes-engine-cli',
-        // Imported by the built server, which a fresh clone does not have yet.
-        'better-sqlite3',
         // Workspaces and the app's own copy, which the published package must not name.
         '@tripspan/core',
         '@tripspan/client',
