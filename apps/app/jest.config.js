@@ -56,4 +56,9 @@ const project = (platform) => ({
   clearMocks: true,
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  // Jest would leave one core idle, which is half of a small machine.
+  maxWorkers: '100%',
+  testTimeout: 180_000,
+};
