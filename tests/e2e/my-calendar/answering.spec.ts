@@ -2,6 +2,8 @@ import { daysOf, weekdayOf, windowOf } from '@tripspan/core';
 import { button, dayAt } from '../support/screens.ts';
 import { expect, marked, test, watchBatches } from './fixtures.ts';
 
+const LONGER_THAN_A_DOUBLE_TAP_MS = 1000;
+
 /** A sheet that is still rising can make a scripted tap miss, and the second try would count. */
 const STILL = { reducedMotion: 'reduce' } as const;
 
@@ -74,16 +76,17 @@ test('an answer can be taken back, and a wider window asks about its new days', 
   const page = await openCalendar(trip);
   await button(page, 'I’m done').tap();
   await expect.poll(trip.memberNamed).toMatchObject({ answered: true });
-  await page.clock.fastForward(1000);
+  await page.clock.fastForward(LONGER_THAN_A_DOUBLE_TAP_MS);
   await button(page, /^Answered/).tap();
   await expect.poll(trip.memberNamed).toMatchObject({ answered: false });
-  await page.clock.fastForward(1000);
+  await page.clock.fastForward(LONGER_THAN_A_DOUBLE_TAP_MS);
   await button(page, 'I’m done').tap();
   await expect.poll(trip.memberNamed).toMatchObject({ answered: true });
 
   await trip.owner.must('PATCH', `/groups/${trip.id}`, { windowEnd: '2027-04-18' });
   await expect(page.getByText('New days: 12 – 18 Apr.')).toBeVisible();
   await expect(button(page, 'Monday 12 April, free, newly added')).toBeEnabled();
+  await page.clock.fastForward(LONGER_THAN_A_DOUBLE_TAP_MS);
   await button(page, 'I’m done').tap();
   await expect.poll(trip.memberNamed).toMatchObject({ answered: true });
   await expect(page.getByText('New days')).toBeHidden();
