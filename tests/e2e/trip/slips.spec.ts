@@ -1,22 +1,26 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures.ts';
 import { button } from '../support/screens.ts';
 import { fromMenu, sheet, skiWeek, TODAY } from './ski-week.ts';
 
 test.use({ startsAt: TODAY });
 
+async function stopClock(page: Page) {
+  const now = await page.evaluate(() => Date.now());
+  await page.clock.setFixedTime(now);
+  await page.clock.pauseAt(now);
+  await page.clock.setSystemTime(now);
+}
+
 /** Two touches on one spot. The page's clock stands still, so a busy machine cannot part them. */
 async function doubleTap(target: Locator, afterFirst: Locator) {
   const page = target.page();
   const { x, y, width, height } = (await target.boundingBox())!;
   const tap = () => page.touchscreen.tap(x + width * 0.75, y + height / 2);
-  const now = await page.evaluate(() => Date.now());
-  await page.clock.setFixedTime(now);
-  await page.clock.pauseAt(now);
+  await stopClock(page);
   await tap();
   await expect(afterFirst).toBeVisible();
   await tap();
-  await page.clock.setSystemTime(now);
   await page.clock.resume();
 }
 
@@ -75,4 +79,19 @@ test('a sheet does not follow the browser’s Forward to another screen', async 
   await page.goForward();
   await expect(page.getByLabel('Trip name')).toBeVisible();
   await expect(sheet(page)).toHaveCount(0);
+});
+
+test('an arriving toast never covers the button below it', async ({ server, open }) => {
+  const trip = await skiWeek(server.url);
+  const page = await open(trip.path, { as: trip.sam });
+  const { x, y, width, height } = (await button(page, 'I’m done').boundingBox())!;
+  await stopClock(page);
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  const toast = page.getByRole('alert');
+  for (let frame = 0; frame < 20; frame++) {
+    const box = (await toast.boundingBox())!;
+    expect(box.y >= y + height || box.y + box.height <= y, `frame ${frame}`).toBe(true);
+    await page.clock.runFor(16);
+  }
+  await expect(toast).toBeInViewport();
 });

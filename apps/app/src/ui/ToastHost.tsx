@@ -10,11 +10,10 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { hideToast, resumeToast, type ToastContent } from './toast';
-import { MOTION_MS, radius, space, TOUCH_TARGET } from './tokens';
+import { radius, space, TOUCH_TARGET } from './tokens';
 import { Touchable } from './Touchable';
 import { typefaces } from './typefaces';
 import { useAnnouncement } from './useAnnouncement';
-import { useReducedMotion } from './useReducedMotion';
 import { useTextScale } from './useTextScale';
 
 const FOOTER_CLEARANCE = 88;
@@ -28,7 +27,6 @@ const config = {
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   const textScale = useTextScale();
-  const duration = useReducedMotion() ? 0 : MOTION_MS;
   useEffect(
     // A sheet's last act is often a toast, which has to outlive it.
     () => () => void setTimeout(resumeToast, 0),
@@ -42,7 +40,8 @@ export function ToastHost() {
       position="bottom"
       bottomOffset={bottom + FOOTER_CLEARANCE * textScale}
       swipeable={false}
-      animationConfig={{ type: 'timing', duration }}
+      // Sliding in, it would cross the footer unseen and take a tap meant for its button.
+      animationConfig={{ type: 'timing', duration: 0 }}
     />
   );
 }
