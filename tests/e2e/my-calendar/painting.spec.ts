@@ -1,17 +1,12 @@
 import { setTimeout } from 'node:timers/promises';
 import { daysOf } from '@tripspan/core';
 import { LAPTOP } from '../support/fixtures.ts';
-import { button, dayAt } from '../support/screens.ts';
+import { button, centreOf, dayAt } from '../support/screens.ts';
 import { expect, marked, quickFill, test, watchBatches } from './fixtures.ts';
 
 const LONGER_THAN_A_HOLD_MS = 500;
 
 const march = (from, to) => daysOf({ start: '2027-03-01', end: '2027-03-31' }).slice(from - 1, to);
-
-async function centreOf(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
 
 /** Real touches, which the browser may take for scrolling. */
 async function fingerOn(page) {

@@ -9,6 +9,11 @@ export function dayAt(page: Page, day: string): Locator {
   return page.getByTestId('months').locator(`[id$="${day}"]`);
 }
 
+export async function centreOf(target: Locator) {
+  const { x, y, width, height } = (await target.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 export async function openTab(page: Page, name: 'My calendar' | 'Best dates' | 'Everyone') {
   await page.getByRole('tab', { name }).click();
   return page.getByRole('tabpanel', { name });

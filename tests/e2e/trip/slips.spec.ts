@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures.ts';
-import { button } from '../support/screens.ts';
+import { button, centreOf } from '../support/screens.ts';
 import { fromMenu, sheet, skiWeek, TODAY } from './ski-week.ts';
 
 test.use({ startsAt: TODAY });
@@ -84,9 +84,11 @@ test('a sheet does not follow the browser’s Forward to another screen', async 
 test('an arriving toast never covers the button below it', async ({ server, open }) => {
   const trip = await skiWeek(server.url);
   const page = await open(trip.path, { as: trip.sam });
-  const { x, y, width, height } = (await button(page, 'I’m done').boundingBox())!;
+  const done = button(page, 'I’m done');
+  const { y, height } = (await done.boundingBox())!;
+  const centre = await centreOf(done);
   await stopClock(page);
-  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.touchscreen.tap(centre.x, centre.y);
   const toast = page.getByRole('alert');
   for (let frame = 0; frame < 20; frame++) {
     const box = (await toast.boundingBox())!;
